@@ -1,0 +1,4 @@
+const { expo } = JSON.parse(JSON.stringify(require('../app.json')).replaceAll('"./', '"../'));
+
+// The same app, with its file paths seen from one folder down. Expo looks for a favicon from elsewhere.
+module.exports = { ...expo, web: { ...expo.web, favicon: require.resolve(expo.web.favicon) } };

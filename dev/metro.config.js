@@ -1,0 +1,2 @@
+process.env.TAILWIND_ALSO = 'dev';
+module.exports = require('../metro.base')(__dirname);

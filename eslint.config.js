@@ -1,0 +1,78 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+const tests = ['test/**', '**/*.test.*'];
+const appLayers = ['./app', './src/components', './src/hooks', './src/services'];
+const platformModules = ['react', 'react-*', '@react-*/*', 'expo', 'expo-*', '@expo/*', 'node:*'];
+
+/** Imports run one way: app → components → hooks → services, and all of them → domain, contract. */
+const zones = [
+  ...appLayers.slice(1).map((target, above) => ({ target, from: appLayers.slice(0, above + 1) })),
+  { target: ['./src/domain', './src/contract', './server'], from: [...appLayers, './constants', './assets'] },
+  { target: ['./app', './src', './index.ts'], from: './server' },
+  {
+    target: ['./app', './src', './server', './constants', './assets', './index.ts'],
+    from: ['./dev', './test'],
+  },
+  { target: './dev', from: './test' },
+];
+
+module.exports = defineConfig([
+  { ignores: ['dist/', '.cache/', '**/.expo/', 'test-results/', 'android/', 'ios/'] },
+  expo,
+  {
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // The compiler checks these, and many times faster.
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/named': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+    settings: { 'import/ignore': ['node_modules'] },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: globals.node } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/consistent-type-imports': ['error', { disallowTypeAnnotations: false }],
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      'max-lines': ['error', 300],
+    },
+  },
+  {
+    files: ['{app,src}/**/*.{ts,tsx}'],
+    ignores: [...tests, 'src/contract/**'],
+    rules: {
+      'no-console': 'error',
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          paths: [
+            { name: 'date-fns', message: 'Import each function by its path.' },
+            { name: '@expo/vector-icons', message: 'Use the Icon component.' },
+          ],
+          patterns: [
+            {
+              group: ['zod', '@/src/contract', '@/src/contract/*'],
+              allowTypeImports: true,
+              message:
+                'The app reaches schemas through loadContract(), which keeps zod out of the first load.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/{domain,contract}/**'],
+    ignores: tests,
+    rules: { 'no-restricted-imports': ['error', { patterns: platformModules }] },
+  },
+]);
