@@ -1,0 +1,5 @@
+import type { EndpointTable } from './endpoint';
+
+export const communityEndpoints = {} satisfies EndpointTable;
+
+export const communityErrors = {} as const;

@@ -1,0 +1,5 @@
+import type { EndpointTable } from './endpoint';
+
+export const membershipEndpoints = {} satisfies EndpointTable;
+
+export const membershipErrors = {} as const;

@@ -1,0 +1,5 @@
+import type { EndpointTable } from './endpoint';
+
+export const shopEndpoints = {} satisfies EndpointTable;
+
+export const shopErrors = {} as const;

@@ -1,0 +1,21 @@
+export type ErrorValues = Record<string, string | number>;
+
+/**
+ * A failure that a person can be told about. The code reads `feature.name`, and the app shows the
+ * sentence at `errors.name` in that feature's translations, filled in with `values`.
+ */
+export class CodedError extends Error {
+  readonly code: string;
+  readonly values: ErrorValues;
+
+  constructor(code: string, values: ErrorValues = {}, options?: ErrorOptions) {
+    super(code, options);
+    this.name = 'CodedError';
+    this.code = code;
+    this.values = values;
+  }
+}
+
+export function hasCode(error: unknown, ...codes: string[]): error is CodedError {
+  return error instanceof CodedError && codes.includes(error.code);
+}

@@ -1,0 +1,31 @@
+import type { RowKind } from '@/src/contract/rows';
+
+export interface ParentLink {
+  kind: RowKind;
+  field: string;
+}
+
+const inProject: ParentLink = { kind: 'project', field: 'projectId' };
+const inBuilding: ParentLink = { kind: 'building', field: 'buildingId' };
+
+/** Where each kind of row hangs, parents before children. */
+export const parentLinks: Record<RowKind, ParentLink | null> = {
+  project: null,
+  building: inProject,
+  record: inBuilding,
+  reading: inBuilding,
+  photo: inBuilding,
+  overlay: inBuilding,
+  chart: inProject,
+  chosenDate: inProject,
+  annotation: null,
+  favorite: null,
+};
+
+export const rowKinds = Object.keys(parentLinks) as RowKind[];
+
+export function parentIdOf(kind: RowKind, fields: Record<string, unknown>): string | null {
+  const link = parentLinks[kind];
+  const id = link && fields[link.field];
+  return typeof id === 'string' ? id : null;
+}
