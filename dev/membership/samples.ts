@@ -1,0 +1,4 @@
+import type { ServerContext } from '@/server/context';
+import type { SampleUsers } from '../server/sampleUsers';
+
+export async function addMembershipSamples(_context: ServerContext, _users: SampleUsers): Promise<void> {}

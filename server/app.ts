@@ -1,0 +1,51 @@
+import cors from '@fastify/cors';
+import swagger from '@fastify/swagger';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { ServerContext } from './context';
+import { answerError } from './http/errors';
+import { guardRoutes } from './http/guard';
+import { refusal } from './http/refusal';
+import { serveWebApp } from './http/webApp';
+
+/** The whole server, built but not listening. */
+export async function buildServer(context: ServerContext): Promise<FastifyInstance> {
+  const { config, pool, features } = context;
+  const server = Fastify({
+    logger: { level: config.LOG_LEVEL },
+    trustProxy: config.TRUSTED_PROXIES,
+    requestTimeout: 120_000,
+    frameworkErrors: answerError,
+  });
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler(serializerCompiler);
+  server.setErrorHandler(answerError);
+
+  await server.register(cors, {
+    origin: config.ALLOWED_ORIGINS,
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+  });
+  await server.register(swagger, {
+    openapi: {
+      info: { title: 'Ziwu API', version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+
+  await server.register(
+    async (api) => {
+      guardRoutes(api, pool);
+      api.get('/openapi.json', { config: { access: 'public' }, schema: { hide: true } }, () =>
+        server.swagger(),
+      );
+      // Each feature has a scope of its own for the parsers and hooks that it adds.
+      for (const feature of features) await api.register(async (scope) => feature.routes(scope, context));
+    },
+    { prefix: '/api' },
+  );
+
+  if (config.WEB_FOLDER) await serveWebApp(server, config.WEB_FOLDER);
+  else server.setNotFoundHandler(() => Promise.reject(refusal('common.not_found')));
+  return server;
+}

@@ -1,0 +1,22 @@
+import { account } from './account';
+import { auth } from './auth';
+import { classics } from './classics';
+import { community } from './community';
+import { images } from './images';
+import { membership } from './membership';
+import { shop } from './shop';
+import { support } from './support';
+import { sync } from './sync';
+import type { ServerFeature } from './feature';
+
+export const features: ServerFeature[] = [
+  account,
+  auth,
+  classics,
+  community,
+  images,
+  membership,
+  shop,
+  support,
+  sync,
+];

@@ -1,0 +1,25 @@
+import closeWithGrace from 'close-with-grace';
+import { httpSmsGateway } from './auth/smsGateway';
+import { readConfig } from './config';
+import { createPool } from './database/pool';
+import { exitWith } from './exit';
+import { features } from './features';
+import { membershipAdapters } from './membership/adapters';
+import { startServer } from './start';
+
+async function main(): Promise<void> {
+  const config = readConfig(process.env);
+  const server = await startServer({
+    config,
+    features,
+    pool: createPool(config.DATABASE_URL),
+    sms: httpSmsGateway(process.env),
+    ...membershipAdapters(config),
+  });
+  closeWithGrace({ delay: 20_000 }, async ({ err }) => {
+    if (err) server.log.error({ err }, 'stopping');
+    await server.close();
+  });
+}
+
+main().catch(exitWith);

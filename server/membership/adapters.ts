@@ -1,0 +1,7 @@
+import type { Config } from '../config';
+
+export type MembershipAdapters = object;
+
+export function membershipAdapters(_config: Config): MembershipAdapters {
+  return {};
+}
