@@ -1,0 +1,3 @@
+import type { ClassicsAdapters } from '.';
+
+export const classicsAdapters: ClassicsAdapters = {};

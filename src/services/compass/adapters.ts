@@ -1,0 +1,3 @@
+import type { CompassAdapters } from '.';
+
+export const compassAdapters: CompassAdapters = {};

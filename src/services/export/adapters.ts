@@ -1,0 +1,3 @@
+import type { ExportAdapters } from '.';
+
+export const exportAdapters: ExportAdapters = {};

@@ -1,0 +1,22 @@
+export interface OutgoingFile {
+  /** Any text. It is made safe as a file name, and keeps its Chinese. */
+  title: string;
+  extension: string;
+  mimeType: string;
+  content: Uint8Array<ArrayBuffer> | string;
+}
+
+/** Opens the share sheet on a phone, and downloads in a browser. */
+export type ShareFile = (file: OutgoingFile) => Promise<void>;
+
+/** At four bytes a character, sixty stay under the 255 bytes that file systems allow. */
+const NAME_CHARACTERS = 60;
+
+export function fileNameOf({ title, extension }: Pick<OutgoingFile, 'title' | 'extension'>): string {
+  const safe = title.replace(/[\u0000-\u001f\u007f<>:"/\\|?*#%\s]+/g, ' ').replace(/^[ .]+/, '');
+  const stem = Array.from(safe)
+    .slice(0, NAME_CHARACTERS)
+    .join('')
+    .replace(/[ .]+$/, '');
+  return `${stem || 'Ziwu'}.${extension}`;
+}

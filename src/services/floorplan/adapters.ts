@@ -1,0 +1,3 @@
+import type { FloorplanAdapters } from '.';
+
+export const floorplanAdapters: FloorplanAdapters = {};

@@ -1,0 +1,3 @@
+import type { ImagesAdapters } from '.';
+
+export const imagesAdapters: ImagesAdapters = {};

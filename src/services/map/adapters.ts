@@ -1,0 +1,3 @@
+import type { MapAdapters } from '.';
+
+export const mapAdapters: MapAdapters = {};

@@ -1,0 +1,3 @@
+import type { MembershipAdapters } from '.';
+
+export const membershipAdapters: MembershipAdapters = {};

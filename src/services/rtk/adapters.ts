@@ -1,0 +1,3 @@
+import type { RtkAdapters } from '.';
+
+export const rtkAdapters: RtkAdapters = {};

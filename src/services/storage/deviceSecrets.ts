@@ -1,0 +1,4 @@
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import type { SecretStore } from './secretStore';
+
+export const deviceSecrets: SecretStore = { get: getItemAsync, set: setItemAsync, remove: deleteItemAsync };

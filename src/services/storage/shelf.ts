@@ -1,0 +1,72 @@
+import { CodedError } from '@/src/domain/errors';
+
+/** The part of AsyncStorage that the app uses. */
+export interface KeyValueStore {
+  getAllKeys(): Promise<readonly string[]>;
+  multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
+  multiSet(pairs: [string, string][]): Promise<void>;
+  multiRemove(keys: readonly string[]): Promise<void>;
+}
+
+export const STORAGE_FORMAT = 1;
+
+export interface ShelfContents<Value> {
+  values: Map<string, Value>;
+  /** Keys whose text is damaged, with that text. They are reported and never treated as empty. */
+  unreadable: Map<string, string>;
+}
+
+/** JSON values under one key prefix, each with a key of its own and the format version. */
+export interface Shelf<Value> {
+  readAll(): Promise<ShelfContents<Value>>;
+  /** Each entry is written whole, but several are not one transaction. */
+  write(...entries: [key: string, value: Value][]): Promise<void>;
+  remove(keys: string[]): Promise<void>;
+}
+
+function parse<Value>(text: string): { format?: number; value?: Value } | null {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}
+
+function failAs(code: string): (cause: unknown) => never {
+  return (cause) => {
+    throw new CodedError(code, {}, { cause });
+  };
+}
+
+export function openShelf<Value>(storage: KeyValueStore, prefix: string): Shelf<Value> {
+  return {
+    async readAll() {
+      const pairs = await storage
+        .getAllKeys()
+        .then((keys) => storage.multiGet(keys.filter((key) => key.startsWith(prefix))))
+        .catch(failAs('common.read_failed'));
+      const contents: ShelfContents<Value> = { values: new Map(), unreadable: new Map() };
+      for (const [fullKey, text] of pairs) {
+        if (text === null) continue;
+        const key = fullKey.slice(prefix.length);
+        const { format = 0, value } = parse<Value>(text) ?? {};
+        if (format > STORAGE_FORMAT) throw new CodedError('common.newer_format');
+        if (format === STORAGE_FORMAT && value !== undefined) contents.values.set(key, value);
+        else contents.unreadable.set(key, text);
+      }
+      return contents;
+    },
+    async write(...entries) {
+      if (entries.length === 0) return;
+      await storage
+        .multiSet(
+          entries.map(([key, value]) => [prefix + key, JSON.stringify({ format: STORAGE_FORMAT, value })]),
+        )
+        .catch(failAs('common.write_failed'));
+    },
+    async remove(keys) {
+      if (keys.length === 0) return;
+      await storage.multiRemove(keys.map((key) => prefix + key)).catch(failAs('common.write_failed'));
+    },
+  };
+}

@@ -1,0 +1,3 @@
+import type { SurveyAdapters } from '.';
+
+export const surveyAdapters: SurveyAdapters = {};
