@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { Field } from './Field';
+import { Icon, type IconName } from './Icon';
+import { Wrap } from './Section';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+}
+
+interface ChoicesProps<Value> {
+  label: string;
+  /** Keeps the label for screen readers only. */
+  bare?: boolean;
+  options: readonly Choice<Value>[];
+  value: Value | undefined;
+  onChange(value: Value): void;
+  disabled?: boolean;
+}
+
+/** A row of chips, the chosen one filled. */
+export function Choices<const Value>({
+  label,
+  bare,
+  options,
+  value,
+  onChange,
+  disabled,
+}: ChoicesProps<Value>): ReactNode {
+  const chips = (
+    <Wrap role="radiogroup" aria-label={label}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={chosen}
+            disabled={disabled}
+            onPress={() => onChange(option.value)}
+            className={`min-h-11 min-w-11 max-w-full grow flex-row items-center justify-center gap-1.5 rounded-lg border px-3 py-2 ${chosen ? 'border-primary bg-primary' : 'border-border bg-surface'}`}
+          >
+            {option.icon && <Icon name={option.icon} size={16} ink={chosen ? 'onPrimary' : 'primary'} />}
+            <Text
+              variant="small"
+              weight="medium"
+              ink={chosen ? 'onPrimary' : 'text'}
+              className="shrink text-center"
+            >
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Wrap>
+  );
+  return bare ? chips : <Field label={label}>{chips}</Field>;
+}

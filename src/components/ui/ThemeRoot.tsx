@@ -1,0 +1,32 @@
+import { StatusBar } from 'expo-status-bar';
+import { vars } from 'nativewind';
+import { useLayoutEffect, useMemo, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import { variablesOf } from '@/constants/themes';
+import { ThemeContext, useChosenTheme } from '@/src/hooks/useTheme';
+import { useLanguage } from '@/src/hooks/useWords';
+
+/** Publishes the chosen palette as the variables behind every colour class. */
+export function ThemeRoot({ children }: { children: ReactNode }): ReactNode {
+  const theme = useChosenTheme();
+  const language = useLanguage();
+  const variables = useMemo(() => variablesOf(theme.colours), [theme]);
+
+  useLayoutEffect(() => {
+    if (Platform.OS !== 'web') return;
+    // A browser draws modals outside this view, and picks Chinese glyph forms by the page's language.
+    const page = document.documentElement;
+    for (const [name, value] of Object.entries(variables)) page.style.setProperty(name, value);
+    page.style.colorScheme = theme.scheme;
+    page.lang = language;
+  }, [variables, theme, language]);
+
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
+      <View className="flex-1" style={vars(variables)}>
+        <View className="flex-1 bg-background">{children}</View>
+      </View>
+    </ThemeContext>
+  );
+}

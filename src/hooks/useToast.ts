@@ -1,0 +1,26 @@
+import { useMemo } from 'react';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
+import { useErrorText } from './useWords';
+
+export interface Toaster {
+  success(title: string, detail?: string): void;
+  error(error: unknown): void;
+}
+
+/** A sheet that closes on saving would take the toast with it, so the toast waits for it to go. */
+const SHEET_CLOSED_MS = 80;
+
+function show(toast: ToastShowParams): void {
+  setTimeout(() => Toast.show(toast), SHEET_CLOSED_MS);
+}
+
+export function useToast(): Toaster {
+  const errorText = useErrorText();
+  return useMemo(
+    () => ({
+      success: (text1, text2) => show({ type: 'success', text1, text2, visibilityTime: 3000 }),
+      error: (error) => show({ type: 'error', text1: errorText(error), visibilityTime: 6000 }),
+    }),
+    [errorText],
+  );
+}
