@@ -1,0 +1,7 @@
+import type { AppFeature } from '../navigation/feature';
+
+export type AccountParams = {
+  Settings: undefined;
+};
+
+export const account: AppFeature = { screens: {} };

@@ -1,0 +1,7 @@
+import type { AppFeature } from '../navigation/feature';
+
+export type CommunityParams = {
+  Post: { id: string };
+};
+
+export const community: AppFeature = { screens: {} };

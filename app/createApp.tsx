@@ -1,0 +1,53 @@
+import '@/global.css';
+import { Provider, useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Failure } from '@/src/components/navigation/Failure';
+import { Loading } from '@/src/components/ui/Progress';
+import { ThemeRoot } from '@/src/components/ui/ThemeRoot';
+import { Toasts } from '@/src/components/ui/Toasts';
+import { ServicesContext, useServices } from '@/src/hooks/useServices';
+import type { Services } from '@/src/services/createServices';
+import { Navigation } from './navigation/Navigation';
+
+function WhenReady({ children }: { children: ReactNode }): ReactNode {
+  const { startupAtom, start } = useServices();
+  const startup = useAtomValue(startupAtom);
+  if (startup.phase === 'failed') return <Failure error={startup.error} onRetry={start} />;
+  return startup.phase === 'ready' ? children : <Loading />;
+}
+
+/** The app is a function of its services. An entry point may hand in something to draw above every screen. */
+export function createApp(services: Services, above?: ReactNode): () => ReactNode {
+  void services.start();
+
+  return function App(): ReactNode {
+    return (
+      <ServicesContext value={services}>
+        <Provider store={services.state}>
+          <I18nextProvider i18n={services.translator}>
+            <GestureHandlerRootView style={{ flex: 1 }}>
+              <SafeAreaProvider>
+                <ThemeRoot>
+                  <ErrorBoundary
+                    fallbackRender={({ error, resetErrorBoundary }) => (
+                      <Failure error={error} onRetry={resetErrorBoundary} />
+                    )}
+                  >
+                    <WhenReady>
+                      <Navigation>{above}</Navigation>
+                    </WhenReady>
+                  </ErrorBoundary>
+                  <Toasts />
+                </ThemeRoot>
+              </SafeAreaProvider>
+            </GestureHandlerRootView>
+          </I18nextProvider>
+        </Provider>
+      </ServicesContext>
+    );
+  };
+}

@@ -1,0 +1,8 @@
+import type { AppFeature } from '../navigation/feature';
+
+export type FloorplanParams = {
+  FloorPlan: { buildingId?: string } | undefined;
+  Overlay: { id: string };
+};
+
+export const floorplan: AppFeature = { screens: {} };

@@ -1,0 +1,7 @@
+import type { AppFeature } from '../navigation/feature';
+
+export type MembershipParams = {
+  Membership: undefined;
+};
+
+export const membership: AppFeature = { screens: {} };

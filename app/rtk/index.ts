@@ -1,0 +1,7 @@
+import type { AppFeature } from '../navigation/feature';
+
+export type RtkParams = {
+  RtkConnect: undefined;
+};
+
+export const rtk: AppFeature = { screens: {} };

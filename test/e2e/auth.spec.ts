@@ -1,0 +1,50 @@
+import { freshPhone } from '../support/phones';
+import { button, choice, expect, field, goOffline, lastCode, shown, signIn, tab, test } from './support/app';
+
+test('a mistyped code says so, and the right one then signs in', async ({ page }) => {
+  const phone = freshPhone();
+  await page.goto('/');
+  await field(page, 'Phone number').fill(phone.replace(/\+86(...)(....)/, '$1 $2 '));
+  await button(page, 'Send code').click();
+  await expect(button(page, /Send again in \d+ s/)).toBeDisabled();
+
+  const code = await lastCode(page, phone);
+  await field(page, 'Six-digit code').fill(code === '000000' ? '111111' : '000000');
+  await button(page, 'Sign in').click();
+  await expect(page.getByRole('alert')).toHaveText('That code is not right. Tries left: 4.');
+
+  await field(page, 'Six-digit code').fill(code);
+  await button(page, 'Sign in').click();
+  await expect(tab(page, 'Home')).toBeVisible();
+});
+
+test('a signed-in app opens offline', async ({ page }) => {
+  await signIn(page);
+  await goOffline(page);
+  await page.reload();
+  await expect(tab(page, 'Home')).toBeVisible();
+});
+
+test('a revoked token returns to Sign-in', async ({ page }) => {
+  const profileCall = page.waitForRequest('**/api/me');
+  await signIn(page);
+  const { authorization } = (await profileCall).headers();
+  await page.request.delete('/api/auth/session', { headers: { authorization } });
+  await page.reload();
+  await expect(shown(page, 'Please sign in again')).toBeVisible();
+});
+
+test('the chosen language lasts', async ({ page }) => {
+  await page.goto('/');
+  await choice(page, '繁體中文').click();
+  await expect(button(page, '傳送驗證碼')).toBeVisible();
+  await page.reload();
+  await expect(button(page, '傳送驗證碼')).toBeVisible();
+});
+
+test('an unknown address offers the way home', async ({ page }) => {
+  await signIn(page);
+  await page.goto('/no/such/page');
+  await button(page, 'Go to Home').click();
+  await expect(tab(page, 'Home')).toBeVisible();
+});
