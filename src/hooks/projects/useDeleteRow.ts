@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import type { RowKind } from '@/src/contract/rows';
+import { contentsOf } from '@/src/domain/projects/contents';
+import { useConfirm } from '../useConfirm';
+import { useAccount } from '../useServices';
+import { useToast } from '../useToast';
+import { useCountWords } from './useCountWords';
+
+/** Asks, saying what goes with the row, and then deletes it. Resolves to whether it was deleted. */
+export function useDeleteRow(): (kind: RowKind, id: string, name: string) => Promise<boolean> {
+  const { t } = useTranslation(['projects', 'common']);
+  const { store } = useAccount();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const countWords = useCountWords();
+
+  return async (kind, id, name) => {
+    const contents = countWords(contentsOf(store.rows, kind, id)).join(t('delete.separator'));
+    const confirmed = await confirm({
+      title: t('delete.title', { name }),
+      message: contents ? t('delete.with_contents', { contents }) : t('delete.alone'),
+      confirmLabel: t('common:delete'),
+      destructive: true,
+    });
+    if (!confirmed) return false;
+    await store.remove(kind, id);
+    toast.success(t('delete.done'));
+    return true;
+  };
+}
