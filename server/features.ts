@@ -5,6 +5,7 @@ import { community } from './community';
 import { images } from './images';
 import { membership } from './membership';
 import { shop } from './shop';
+import { staff } from './staff';
 import { support } from './support';
 import { sync } from './sync';
 import type { ServerFeature } from './feature';
@@ -17,6 +18,7 @@ export const features: ServerFeature[] = [
   images,
   membership,
   shop,
+  staff,
   support,
   sync,
 ];

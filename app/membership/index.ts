@@ -1,7 +1,8 @@
 import type { AppFeature } from '../navigation/feature';
+import { Upsell } from './Upsell';
 
 export type MembershipParams = {
   Membership: undefined;
 };
 
-export const membership: AppFeature = { screens: {} };
+export const membership: AppFeature = { screens: {}, Overlay: Upsell };

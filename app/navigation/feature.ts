@@ -57,6 +57,8 @@ export interface AppFeature<Params = object> {
   rowViews?: RowView[];
   /** A card on Home. The tool grid has order 50. */
   homePart?: { order: number; Part: ComponentType };
+  /** `Figure` tiles for the top of the back office. */
+  StaffFigures?: ComponentType;
   /** Drawn above everything while someone is signed in. It mounts anew when a sheet opens, so its state is in atoms. */
   Overlay?: ComponentType;
 }

@@ -6,6 +6,7 @@ import { communityEndpoints, communityErrors } from './community';
 import { imagesEndpoints, imagesErrors } from './images';
 import { membershipEndpoints, membershipErrors } from './membership';
 import { shopEndpoints, shopErrors } from './shop';
+import { staffEndpoints } from './staff';
 import { supportEndpoints, supportErrors } from './support';
 import { syncEndpoints, syncErrors } from './sync';
 import { commonErrors } from './common';
@@ -18,6 +19,7 @@ export const endpoints = {
   ...imagesEndpoints,
   ...membershipEndpoints,
   ...shopEndpoints,
+  ...staffEndpoints,
   ...supportEndpoints,
   ...syncEndpoints,
 };

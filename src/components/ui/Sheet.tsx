@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
@@ -24,12 +25,16 @@ export interface SheetProps {
   overlay?: boolean;
 }
 
-/** A bottom sheet, centred when the window is wide. It is open for as long as it is rendered. */
+/**
+ * A bottom sheet, centred when the window is wide. It is open for as long as it is rendered, and steps
+ * aside while another screen covers its own.
+ */
 export function Sheet({ title, onClose, children, footer, dirty, fixed, overlay }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
   const confirmDiscard = useConfirmDiscard();
+  if (!useIsFocused()) return null;
 
   async function close(): Promise<void> {
     if (!dirty || (await confirmDiscard())) onClose();

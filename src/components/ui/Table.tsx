@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import {
   Platform,
+  Pressable,
   ScrollView,
   useWindowDimensions,
   View,
@@ -23,10 +24,31 @@ interface TableProps<Item> {
   columns: Column<Item>[];
   items: readonly Item[];
   keyOf(item: Item): string;
+  /** A shortcut for pointers. One of the cells must hold a button that does the same. */
+  onRowPress?(item: Item): void;
+}
+
+function Row({ onPress, children }: { onPress?(): void; children: ReactNode }): ReactNode {
+  const ruled = 'flex-row items-center border-t border-border px-1.5';
+  return onPress ? (
+    <Pressable
+      role="row"
+      accessible={false}
+      tabIndex={-1}
+      onPress={onPress}
+      className={`${ruled} active:bg-tint web:hover:bg-primary/5`}
+    >
+      {children}
+    </Pressable>
+  ) : (
+    <View role="row" className={ruled}>
+      {children}
+    </View>
+  );
 }
 
 /** For tens of rows. It scrolls sideways when its columns do not fit. */
-export function Table<Item>({ label, columns, items, keyOf }: TableProps<Item>): ReactNode {
+export function Table<Item>({ label, columns, items, keyOf, onRowPress }: TableProps<Item>): ReactNode {
   const { fontScale } = useWindowDimensions();
   const withText = (px: number): DimensionValue =>
     Platform.OS === 'web' ? (`${px / 16}rem` as DimensionValue) : px * fontScale;
@@ -50,11 +72,7 @@ export function Table<Item>({ label, columns, items, keyOf }: TableProps<Item>):
             ))}
           </View>
           {items.map((item, index) => (
-            <View
-              key={keyOf(item)}
-              role="row"
-              className="flex-row items-center border-t border-border px-1.5"
-            >
+            <Row key={keyOf(item)} onPress={onRowPress && (() => onRowPress(item))}>
               {columns.map((column) => {
                 const cell = column.cell(item, index);
                 return (
@@ -69,7 +87,7 @@ export function Table<Item>({ label, columns, items, keyOf }: TableProps<Item>):
                   </View>
                 );
               })}
-            </View>
+            </Row>
           ))}
         </View>
       </ScrollView>

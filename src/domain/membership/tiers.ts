@@ -13,6 +13,7 @@ export const tierFor = {
   dateSearch: 'svip',
 } as const satisfies Record<string, Tier>;
 export type PaidFeature = keyof typeof tierFor;
+export const paidFeatures = Object.keys(tierFor) as PaidFeature[];
 
 export function unlocks(tier: Tier, feature: PaidFeature): boolean {
   return tiers.indexOf(tier) >= tiers.indexOf(tierFor[feature]);

@@ -1,11 +1,12 @@
 import type { AccountCore } from '../core';
+import { keepStanding, type StandingKeeper } from './standing';
 
 export type MembershipAdapters = object;
-export type MembershipService = object;
+export type MembershipService = StandingKeeper;
 
 export function createMembershipService(
-  _account: AccountCore,
+  account: AccountCore,
   _adapters: MembershipAdapters,
 ): MembershipService {
-  return {};
+  return keepStanding(account);
 }

@@ -1,0 +1,27 @@
+import { useIsFocused } from '@react-navigation/native';
+import { Suspense, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Section, Wrap } from '@/src/components/ui/Section';
+import { EntryRows } from '../navigation/EntryRows';
+import { useFeatures } from '../navigation/registry';
+import { StaffScreen } from './StaffScreen';
+
+export function HubScreen(): ReactNode {
+  const { t } = useTranslation('staff');
+  const features = useFeatures();
+  const focused = useIsFocused();
+
+  return (
+    <StaffScreen title={t('title')} fullWidth={false}>
+      {/* Mounting the tiles anew fetches their figures again after a visit to one of the lists. */}
+      <Wrap key={String(focused)}>
+        <Suspense>
+          {features.map(({ StaffFigures }, at) => StaffFigures && <StaffFigures key={at} />)}
+        </Suspense>
+      </Wrap>
+      <Section title={t('manage')}>
+        <EntryRows place="staff" />
+      </Section>
+    </StaffScreen>
+  );
+}

@@ -1,0 +1,2 @@
+export { ActivityScreen } from './ActivityScreen';
+export { HubScreen } from './HubScreen';

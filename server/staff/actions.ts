@@ -1,0 +1,38 @@
+import type { Received } from '@/src/contract/api';
+import type { Page } from '@/src/contract/common';
+import type { StaffAction } from '@/src/contract/staff';
+import { PAGE_LIMIT, pageOf, wordPatterns } from '../database/lists';
+import { queryAll, type Db } from '../database/pool';
+
+export interface Deed {
+  action: `${string}.${string}`;
+  subjectId: string;
+  /** An order's number, a product's name, a book's title. */
+  subject: string;
+  detail?: string;
+}
+
+/** Records who did what and when. Call it in the transaction that makes the change. */
+export async function logAction(db: Db, staffId: string, deed: Deed): Promise<void> {
+  await db.query(
+    `insert into staff_actions (staff_id, staff_name, action, subject_id, subject, detail)
+     select id, nickname, $2, $3, $4, $5 from users where id = $1`,
+    [staffId, deed.action, deed.subjectId, deed.subject, deed.detail ?? ''],
+  );
+}
+
+export async function listActions(
+  db: Db,
+  { search, cursor, subjectId }: Received<'GET /staff/actions'>['query'],
+): Promise<Page<StaffAction>> {
+  const rows = await queryAll<StaffAction>(
+    db,
+    `select a.id, action, subject, detail, staff_name as "staffName", u.phone as "staffPhone", at
+     from staff_actions a left join users u on u.id = a.staff_id
+     where ($1::bigint is null or a.id < $1) and ($2::text is null or subject_id = $2)
+       and normalize(concat_ws(' ', subject, detail, staff_name, u.phone), nfkc) ilike all($3)
+     order by a.id desc ${PAGE_LIMIT}`,
+    [cursor, subjectId, wordPatterns(search)],
+  );
+  return pageOf(rows, ({ id }) => id);
+}
