@@ -1,0 +1,71 @@
+import type { Place, Position } from '@/src/contract/common';
+import { inNorth } from '../bearings/bearing';
+import { tangentPlaneAt, type TangentPlane } from '../geodesy/enu';
+import { positionOf, withAxisOrigin } from '../survey/origin';
+import { recordsOf, type Site, type SiteBuilding } from '../survey/site';
+import { recordShapes } from './recordShapes';
+import { arrowAlong, vertexAt, verticesOf, type Shape, type ShapeRow } from './shape';
+import { extentOf } from './viewport';
+
+const SHORTEST_FACING_M = 5;
+
+function roughPlaceOf({ building, readings }: SiteBuilding): Place | null {
+  return building.pin ?? readings.flatMap(({ place }) => place ?? []).at(-1) ?? null;
+}
+
+/** Where E/N start: the project origin or, before there is one, the first place that the site knows. */
+export function drawingOriginOf(site: Site): Position | null {
+  if (site.project.origin) return site.project.origin;
+  const [point] = recordsOf(site).flatMap(withAxisOrigin);
+  if (point) return positionOf(point);
+  const place = site.buildings.map(roughPlaceOf).find(Boolean);
+  return place ? { ...place, h: 0 } : null;
+}
+
+/** The building's own facing, or else its latest reading's. A magnetic one without a declination cannot be drawn. */
+function facingOf({ building, readings }: SiteBuilding): { row: ShapeRow; azimuthDeg: number } | null {
+  const source = building.facing ? building : readings.at(-1);
+  const fromTrue = source?.facing && inNorth(source.facing, 'true');
+  if (!source || !fromTrue) return null;
+  const kind = source === building ? 'building' : 'reading';
+  return { row: { kind, id: source.id, buildingId: building.id }, azimuthDeg: fromTrue.degrees };
+}
+
+/** The arrow starts in the middle of the building's outlines, or of whatever else it has, and reaches past them. */
+function facingShapes(part: SiteBuilding, drawn: Shape[], plane: TangentPlane): Shape[] {
+  const facing = facingOf(part);
+  const outlines = drawn.filter(({ type }) => type === 'polygon');
+  const vertices = verticesOf(outlines.length > 0 ? outlines : drawn);
+  if (!facing || !vertices[0]) return [];
+
+  const { centre, widthM, heightM } = extentOf(vertices);
+  const ray = { origin: plane.toPosition({ ...centre, u: vertices[0].u }), azimuthDeg: facing.azimuthDeg };
+  const lengthM = Math.max(SHORTEST_FACING_M, 0.6 * Math.hypot(widthM, heightM));
+  const { id, name } = part.building;
+  return [
+    { key: `${id}/facing`, row: facing.row, name, type: 'facing', ...arrowAlong(plane, ray, 0, lengthM) },
+  ];
+}
+
+function buildingShapes(part: SiteBuilding, origin: Position): Shape[] {
+  const plane = tangentPlaneAt(origin);
+  const drawn = part.records.flatMap((record) => recordShapes(record, origin));
+  const place = roughPlaceOf(part);
+  if (drawn.length === 0 && place) {
+    const { id, name } = part.building;
+    drawn.push({
+      key: `${id}/place`,
+      row: { kind: 'building', id, buildingId: id },
+      name,
+      type: 'place',
+      vertices: [vertexAt(plane, { ...place, h: origin.h })],
+    });
+  }
+  return [...drawn, ...facingShapes(part, drawn, plane)];
+}
+
+/** Everything that the sketch, the map and the exports draw of a site, building by building. */
+export function siteShapes(site: Site): Shape[] {
+  const origin = drawingOriginOf(site);
+  return origin ? site.buildings.flatMap((part) => buildingShapes(part, origin)) : [];
+}

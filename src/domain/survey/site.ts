@@ -1,0 +1,29 @@
+import type { Row } from '@/src/contract/rows';
+import type { Rows } from '../sync/rowIndex';
+
+export interface SiteBuilding {
+  building: Row<'building'>;
+  /** As stored. `resultsOf(record, project.origin)` gives their present figures. */
+  records: readonly Row<'record'>[];
+  readings: readonly Row<'reading'>[];
+}
+
+export interface Site {
+  project: Row<'project'>;
+  buildings: SiteBuilding[];
+}
+
+/** What has been observed in a project, or in one of its buildings. */
+export function siteOf(rows: Rows, project: Row<'project'>, buildingId?: string): Site {
+  const buildings = rows
+    .list('building', project.id)
+    .filter(({ id }) => buildingId === undefined || id === buildingId)
+    .map((building) => ({
+      building,
+      records: rows.list('record', building.id),
+      readings: rows.list('reading', building.id),
+    }));
+  return { project, buildings };
+}
+
+export const recordsOf = (site: Site): Row<'record'>[] => site.buildings.flatMap(({ records }) => records);
