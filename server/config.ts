@@ -11,6 +11,7 @@ const configSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   SERVER_SECRET: z.string().min(32, 'must be at least 32 characters'),
   IMAGE_FOLDER: z.string(),
+  IMAGE_QUOTA_MB: count(5120),
   WEB_FOLDER: z.string().optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: count(3000),

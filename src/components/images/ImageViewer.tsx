@@ -1,0 +1,148 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Platform, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ImageRef } from '@/src/contract/images';
+import type { Size } from '@/src/domain/images/sizes';
+import { IconButton } from '../ui/Button';
+import { Text } from '../ui/Text';
+import { Toasts } from '../ui/Toasts';
+import { TopLayer } from '../ui/TopLayer';
+import { Slides } from './Slides';
+import { ViewerFooter, type ViewerAction } from './ViewerFooter';
+
+const ARROW_STEPS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
+
+function useArrowKeys(onStep: (step: number) => void): void {
+  useEffect(() => {
+    if (Platform.OS !== 'web') return;
+    const onKey = ({ key, target }: KeyboardEvent): void => {
+      const typing = target instanceof Element && target.matches('input, textarea');
+      if (ARROW_STEPS[key] && !typing) onStep(ARROW_STEPS[key]);
+    };
+    document.addEventListener('keydown', onKey);
+    return () => document.removeEventListener('keydown', onKey);
+  }, [onStep]);
+}
+
+export interface ImageViewerProps {
+  images: readonly ImageRef[];
+  index: number;
+  onIndex(index: number): void;
+  onClose(): void;
+  caption?: string;
+  actions?: ViewerAction[];
+  /** Sheets that the actions open. iOS presents a second modal only from inside the first. */
+  children?: ReactNode;
+}
+
+/** Pictures on the whole screen. It is open for as long as it is rendered. */
+export function ImageViewer({
+  images,
+  index,
+  onIndex,
+  onClose,
+  caption,
+  actions,
+  children,
+}: ImageViewerProps): ReactNode {
+  const { t } = useTranslation(['images', 'common']);
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const [frame, setFrame] = useState<Size>();
+  const [enlargedAt, setEnlargedAt] = useState<number | null>(null);
+  const enlarged = enlargedAt === index;
+  const setEnlarged = (wanted: boolean): void => setEnlargedAt(wanted ? index : null);
+
+  function turnTo(place: number): void {
+    if (!images[place]) return;
+    setEnlarged(false);
+    onIndex(place);
+  }
+  useArrowKeys((step) => turnTo(index + step));
+
+  const image = images[index];
+  if (!image) return null;
+  const position = t('position', { number: index + 1, total: images.length });
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={position}
+      onRequestClose={onClose}
+    >
+      <StatusBar style="light" />
+      <GestureHandlerRootView style={{ flex: 1, backgroundColor: 'black' }}>
+        <View
+          className="flex-1"
+          style={{ marginTop: top, marginBottom: bottom, marginLeft: left, marginRight: right }}
+        >
+          <View className="flex-row items-center justify-between p-2">
+            <IconButton
+              icon="close"
+              ink="white"
+              label={t('common:close')}
+              onPress={onClose}
+              className="rounded-full bg-white/15"
+            />
+            {images.length > 1 && (
+              <View className="flex-row items-center">
+                <IconButton
+                  icon="chevron-back"
+                  ink="white"
+                  label={t('previous')}
+                  disabled={index === 0}
+                  onPress={() => turnTo(index - 1)}
+                />
+                <Text numeric ink="white" weight="medium" aria-live="polite">
+                  {index + 1} / {images.length}
+                </Text>
+                <IconButton
+                  icon="chevron-forward"
+                  ink="white"
+                  label={t('next')}
+                  disabled={index === images.length - 1}
+                  onPress={() => turnTo(index + 1)}
+                />
+              </View>
+            )}
+            <IconButton
+              icon={enlarged ? 'contract-outline' : 'expand-outline'}
+              ink="white"
+              label={t(enlarged ? 'zoom_out' : 'zoom_in')}
+              onPress={() => setEnlarged(!enlarged)}
+              className="rounded-full bg-white/15"
+            />
+          </View>
+          <View
+            className="flex-1 overflow-hidden"
+            onLayout={({ nativeEvent: { layout } }) =>
+              setFrame({ width: layout.width, height: layout.height })
+            }
+          >
+            {frame && (
+              <Slides
+                images={images}
+                index={index}
+                label={caption || position}
+                frame={frame}
+                enlarged={enlarged}
+                onEnlarged={setEnlarged}
+                onIndex={turnTo}
+                onClose={onClose}
+              />
+            )}
+          </View>
+          <ViewerFooter image={image} caption={caption} actions={actions} />
+        </View>
+      </GestureHandlerRootView>
+      <TopLayer />
+      <Toasts />
+      {children}
+    </Modal>
+  );
+}
