@@ -1,6 +1,5 @@
+import { toDegrees, toRadians } from '../geodesy/angles';
 import { formatNumber } from '../text/numbers';
-
-export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Brings an angle into [0, 360). One that is already there comes back unchanged. */
 export function wrapDegrees(degrees: number): number {
@@ -35,8 +34,8 @@ export function formatAngle(degrees: number): string {
 /** The mean of directions, and the angle between the two that lie farthest to its either side. */
 export function circularMean(directions: readonly number[]): { degrees: number; spreadDeg: number } {
   const sum = (part: (radians: number) => number): number =>
-    directions.reduce((total, direction) => total + part(direction * RADIANS_PER_DEGREE), 0);
-  const degrees = wrapDegrees(Math.atan2(sum(Math.sin), sum(Math.cos)) / RADIANS_PER_DEGREE);
+    directions.reduce((total, direction) => total + part(toRadians(direction)), 0);
+  const degrees = wrapDegrees(toDegrees(Math.atan2(sum(Math.sin), sum(Math.cos))));
   const offsets = directions.map((direction) => turnBetween(degrees, direction));
   return { degrees, spreadDeg: Math.max(...offsets) - Math.min(...offsets) };
 }
