@@ -1,10 +1,20 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { annotationSchema, favoriteSchema } from './classics';
+import { idSchema } from './common';
 import { compassReadingSchema } from './compass';
 import { planOverlaySchema } from './floorplan';
+import { imageRefSchema } from './images';
 import { buildingSchema, projectSchema, sitePhotoSchema } from './projects';
 import { chartRecordSchema, dateSelectionRecordSchema } from './study';
 import { measurementRecordSchema } from './survey';
+
+/** What the server tells the user when two devices disagreed. Deleting the note dismisses it. */
+const conflictSchema = z.object({
+  cause: z.enum(['overwritten', 'origin', 'declined', 'revived']),
+  rowId: idSchema,
+  /** The values that lost, by field. */
+  displaced: z.looseObject({ image: imageRefSchema.optional() }),
+});
 
 /** Every kind of user data that the store keeps and syncs. A row's picture is in its `image` field. */
 export const rowSchemas = {
@@ -18,6 +28,7 @@ export const rowSchemas = {
   chosenDate: dateSelectionRecordSchema,
   annotation: annotationSchema,
   favorite: favoriteSchema,
+  conflict: conflictSchema,
 };
 
 export type RowKind = keyof typeof rowSchemas;

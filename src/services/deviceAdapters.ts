@@ -16,6 +16,7 @@ import { mapAdapters } from './map/adapters';
 import { membershipAdapters } from './membership/adapters';
 import { rtkAdapters } from './rtk/adapters';
 import { surveyAdapters } from './survey/adapters';
+import { syncAdapters } from './sync/adapters';
 
 /** The real adapters of the platform that this bundle is for. */
 export function deviceAdapters(): Adapters {
@@ -39,5 +40,6 @@ export function deviceAdapters(): Adapters {
     membership: membershipAdapters,
     rtk: rtkAdapters,
     survey: surveyAdapters,
+    sync: syncAdapters,
   };
 }

@@ -8,7 +8,7 @@ import { createMapService, type MapAdapters, type MapService } from './map';
 import { createMembershipService, type MembershipAdapters, type MembershipService } from './membership';
 import { createRtkService, type RtkAdapters, type RtkService } from './rtk';
 import { createSurveyService, type SurveyAdapters, type SurveyService } from './survey';
-import { createSyncService, type SyncService } from './sync';
+import { createSyncService, type SyncAdapters, type SyncService } from './sync';
 
 /** Every outside capability. An entry point hands in real ones or stand-ins. */
 export interface Adapters {
@@ -22,6 +22,7 @@ export interface Adapters {
   membership: MembershipAdapters;
   rtk: RtkAdapters;
   survey: SurveyAdapters;
+  sync: SyncAdapters;
 }
 
 export interface Account extends AccountCore {
@@ -50,6 +51,6 @@ export function addFeatures(core: AccountCore, adapters: Adapters): Account {
     membership: createMembershipService(core, adapters.membership),
     rtk: createRtkService(core, adapters.rtk),
     survey: createSurveyService(core, adapters.survey),
-    sync: createSyncService(core, images),
+    sync: createSyncService(core, images, adapters.sync),
   };
 }

@@ -1,3 +1,4 @@
+import type { ImageRef } from '@/src/contract/images';
 import type { RowKind } from '@/src/contract/rows';
 
 export interface ParentLink {
@@ -20,6 +21,7 @@ export const parentLinks: Record<RowKind, ParentLink | null> = {
   chosenDate: inProject,
   annotation: null,
   favorite: null,
+  conflict: null,
 };
 
 export const rowKinds = Object.keys(parentLinks) as RowKind[];
@@ -28,4 +30,11 @@ export function parentIdOf(kind: RowKind, fields: Record<string, unknown>): stri
   const link = parentLinks[kind];
   const id = link && fields[link.field];
   return typeof id === 'string' ? id : null;
+}
+
+/** The picture, if any, that a row shows, a change sets or a conflict note keeps. */
+export function imagesOf({ kind, fields }: { kind: RowKind; fields?: Record<string, unknown> }): ImageRef[] {
+  const holder = (kind === 'conflict' ? fields?.displaced : fields) as
+    { image?: ImageRef | null } | undefined;
+  return holder?.image ? [holder.image] : [];
 }

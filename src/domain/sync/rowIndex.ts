@@ -96,7 +96,9 @@ export function createRowIndex(): RowIndex {
       return siblings.sorted as Row<Kind>[];
     },
     deleted: () =>
-      [...entries.values()].map((entry) => entry.state).filter((state) => state.deletedAt !== null),
+      [...entries.values()]
+        .map((entry) => entry.state)
+        .filter(({ kind, deletedAt }) => deletedAt !== null && kind !== 'conflict'),
     stateOf: (id) => entries.get(id)?.state,
   };
 }

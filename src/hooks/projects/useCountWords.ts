@@ -7,5 +7,7 @@ import { rowKinds } from '@/src/domain/sync/kinds';
 export function useCountWords(): (contents: Contents, kinds?: RowKind[]) => string[] {
   const { t } = useTranslation('projects');
   return ({ counts }, kinds = rowKinds) =>
-    kinds.flatMap((kind) => (counts[kind] ? t(`count.${kind}`, { count: counts[kind] }) : []));
+    kinds.flatMap((kind) =>
+      kind !== 'conflict' && counts[kind] ? t(`count.${kind}`, { count: counts[kind] }) : [],
+    );
 }

@@ -14,6 +14,8 @@ export type Update<Value> = Value | ((current: Value) => Value);
 
 export interface SavedValues {
   load(): Promise<void>;
+  /** Takes in keys that another browser tab wrote. */
+  reread(keys: string[]): Promise<void>;
   unreadableCount(): number;
   atomOf<Value>(slot: Slot<Value>): Atom<Value>;
   get<Value>(slot: Slot<Value>): Value;
@@ -32,12 +34,17 @@ export function createSavedValues(storage: KeyValueStore, prefix: string, state:
     return atoms.get(key) as PrimitiveAtom<Value>;
   }
 
+  const show = (key: string, value: unknown): void => state.set(atomOf({ key, initial: value }), value);
+
   return {
     atomOf,
     async load() {
       const contents = await shelf.readAll();
       unreadable = contents.unreadable;
-      for (const [key, value] of contents.values) state.set(atomOf({ key, initial: value }), value);
+      for (const [key, value] of contents.values) show(key, value);
+    },
+    async reread(keys) {
+      for (const [key, value] of await shelf.reread(keys)) if (value !== undefined) show(key, value);
     },
     unreadableCount: () => unreadable.size,
     get: (slot) => state.get(atomOf(slot)),
