@@ -9,6 +9,11 @@ import { extentOf } from './viewport';
 
 const SHORTEST_FACING_M = 5;
 
+interface TrueFacing {
+  row: ShapeRow;
+  azimuthDeg: number;
+}
+
 function roughPlaceOf({ building, readings }: SiteBuilding): Place | null {
   return building.pin ?? readings.flatMap(({ place }) => place ?? []).at(-1) ?? null;
 }
@@ -23,17 +28,21 @@ export function drawingOriginOf(site: Site): Position | null {
 }
 
 /** The building's own facing, or else its latest reading's. A magnetic one without a declination cannot be drawn. */
-function facingOf({ building, readings }: SiteBuilding): { row: ShapeRow; azimuthDeg: number } | null {
+function facingOf({ building, readings }: SiteBuilding, declinationDeg: number | null): TrueFacing | null {
   const source = building.facing ? building : readings.at(-1);
-  const fromTrue = source?.facing && inNorth(source.facing, 'true');
+  const fromTrue = source?.facing && inNorth(source.facing, 'true', declinationDeg);
   if (!source || !fromTrue) return null;
   const kind = source === building ? 'building' : 'reading';
   return { row: { kind, id: source.id, buildingId: building.id }, azimuthDeg: fromTrue.degrees };
 }
 
 /** The arrow starts in the middle of the building's outlines, or of whatever else it has, and reaches past them. */
-function facingShapes(part: SiteBuilding, drawn: Shape[], plane: TangentPlane): Shape[] {
-  const facing = facingOf(part);
+function facingShapes(
+  part: SiteBuilding,
+  facing: TrueFacing | null,
+  drawn: Shape[],
+  plane: TangentPlane,
+): Shape[] {
   const outlines = drawn.filter(({ type }) => type === 'polygon');
   const vertices = verticesOf(outlines.length > 0 ? outlines : drawn);
   if (!facing || !vertices[0]) return [];
@@ -47,7 +56,7 @@ function facingShapes(part: SiteBuilding, drawn: Shape[], plane: TangentPlane): 
   ];
 }
 
-function buildingShapes(part: SiteBuilding, origin: Position): Shape[] {
+function buildingShapes(part: SiteBuilding, origin: Position, declinationDeg: number | null): Shape[] {
   const plane = tangentPlaneAt(origin);
   const drawn = part.records.flatMap((record) => recordShapes(record, origin));
   const place = roughPlaceOf(part);
@@ -61,11 +70,14 @@ function buildingShapes(part: SiteBuilding, origin: Position): Shape[] {
       vertices: [vertexAt(plane, { ...place, h: origin.h })],
     });
   }
-  return [...drawn, ...facingShapes(part, drawn, plane)];
+  return [...drawn, ...facingShapes(part, facingOf(part, declinationDeg), drawn, plane)];
 }
 
-/** Everything that the sketch, the map and the exports draw of a site, building by building. */
-export function siteShapes(site: Site): Shape[] {
+/**
+ * Everything that the sketch, the map and the exports draw of a site, building by building.
+ * `declinationDeg` serves the magnetic facings that were saved without one.
+ */
+export function siteShapes(site: Site, declinationDeg: number | null = null): Shape[] {
   const origin = drawingOriginOf(site);
-  return origin ? site.buildings.flatMap((part) => buildingShapes(part, origin)) : [];
+  return origin ? site.buildings.flatMap((part) => buildingShapes(part, origin, declinationDeg)) : [];
 }

@@ -12,6 +12,11 @@ export interface Extent {
   heightM: number;
 }
 
+/** The place in the middle of a view, and its drawing units per metre. */
+export interface Camera extends Planar {
+  scale: number;
+}
+
 /** A north-up view of the plane. */
 export interface Viewport {
   width: number;
@@ -38,6 +43,20 @@ export function extentOf(places: readonly Planar[]): Extent {
   return { centre, widthM: east - west, heightM: north - south };
 }
 
+export function viewportAt(camera: Camera, { width, height }: Pick<Viewport, 'width' | 'height'>): Viewport {
+  const { scale } = camera;
+  return {
+    width,
+    height,
+    scale,
+    toSpot: ({ e, n }) => ({ x: width / 2 + (e - camera.e) * scale, y: height / 2 - (n - camera.n) * scale }),
+    toPlanar: ({ x, y }) => ({
+      e: camera.e + (x - width / 2) / scale,
+      n: camera.n - (y - height / 2) / scale,
+    }),
+  };
+}
+
 /** The largest view that shows every place at least `margin` from the edges. */
 export function fitViewport(
   places: readonly Planar[],
@@ -48,16 +67,7 @@ export function fitViewport(
     Math.max(1, width - 2 * margin) / Math.max(widthM, LEAST_SPAN_M),
     Math.max(1, height - 2 * margin) / Math.max(heightM, LEAST_SPAN_M),
   );
-  return {
-    width,
-    height,
-    scale,
-    toSpot: ({ e, n }) => ({ x: width / 2 + (e - centre.e) * scale, y: height / 2 - (n - centre.n) * scale }),
-    toPlanar: ({ x, y }) => ({
-      e: centre.e + (x - width / 2) / scale,
-      n: centre.n - (y - height / 2) / scale,
-    }),
-  };
+  return viewportAt({ ...centre, scale }, { width, height });
 }
 
 /** The smallest of …, 0.5, 1, 2, 5, 10, … that is at least `least`: for grids, rings and scale bars. */
