@@ -15,12 +15,15 @@ interface DrawingProps {
   shapes: readonly Shape[];
   /** Writes the length beside each edge. */
   dimensioned?: boolean;
+  /** False draws the points as dots. */
+  numbered?: boolean;
 }
 
 const Drawing = memo(function Drawing({
   view,
   shapes,
   dimensioned,
+  numbered = true,
 }: DrawingProps & { view: Viewport }): ReactNode {
   const { colours } = useTheme();
   const labels = shapes.flatMap((shape) =>
@@ -34,7 +37,7 @@ const Drawing = memo(function Drawing({
         N
       </SketchText>
       <Path d={`M${northX} 26l6 16l-6 -4l-6 4Z`} fill={colours.secondary} />
-      <ShapeLayer view={view} shapes={shapes} numbered />
+      <ShapeLayer view={view} shapes={shapes} numbered={numbered} />
       {labels.map(({ x, y, anchor, lengthM }, at) => (
         <SketchText key={at} x={x} y={y} textAnchor={anchor} fill={colours.secondary}>
           {formatMetres(lengthM)}
