@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HeaderStrip, PageTitle } from '@/src/components/navigation/Headers';
@@ -41,6 +42,8 @@ export function Screen({ title, tabIcon, actions, ...layout }: Props): ReactNode
 export function MissingScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  // A screen that slides away after deleting its own row has nothing to explain.
+  if (!useIsFocused()) return null;
   return (
     <Screen title={t('app_name')}>
       <EmptyState icon="help-circle" title={t('missing.title')} hint={t('missing.hint')}>
