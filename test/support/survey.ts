@@ -50,3 +50,9 @@ export const aRecord = (fields = {}, origin = ORIGIN) =>
     { name: 'Area 1', type: 'area', points: somePoints(SQUARE, origin), checks: [], axis: null, ...fields },
     origin,
   );
+
+/** E, N and U from the origin, to the millimetre. */
+export function enuOf(position, origin = ORIGIN) {
+  const { e, n, u } = tangentPlaneAt(origin).toEnu(position);
+  return [e, n, u].map((metres) => Math.round(metres * 1000) / 1000 + 0);
+}

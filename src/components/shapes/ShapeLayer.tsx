@@ -3,15 +3,13 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 import { pathData, shapeData } from '@/src/domain/shapes/drawing';
 import type { PointShape, Shape } from '@/src/domain/shapes/shape';
 import type { Viewport } from '@/src/domain/shapes/viewport';
+import { shortName } from '@/src/domain/survey/units';
 import { useTheme } from '@/src/hooks/useTheme';
 import { SketchText } from './SketchText';
 
 const RADIUS = 11;
 /** More markers than this would hide the drawing, so they become dots. */
 const MOST_MARKERS = 40;
-
-/** The number that ends a name, or else its first character. */
-const shortName = (name: string): string => /\d{1,3}$/.exec(name)?.[0] ?? Array.from(name)[0] ?? '';
 
 /** A disc for a captured point and a hollow square for a constructed one; grey when outside the outline. */
 function Marker({ view, shape }: { view: Viewport; shape: PointShape }): ReactNode {

@@ -9,8 +9,7 @@ import { arrowAlong, type Arrow, type PathShape, type Shape, type ShapeRow } fro
 
 const SHORTEST_AXIS_M = 5;
 
-/** A record, or a draft that will become one. */
-export interface NamedMeasurement extends Measurement {
+interface NamedMeasurement extends Measurement {
   id: string;
   buildingId: string;
   name: string;
@@ -53,4 +52,9 @@ export function recordShapes(record: NamedMeasurement, projectOrigin: Position |
     });
   }
   return shapes;
+}
+
+/** The shapes of a draft or a preview, which stand for no row. */
+export function unfiledShapes(measurement: Measurement, origin: Position | null): Shape[] {
+  return recordShapes({ ...measurement, id: '', buildingId: '', name: '' }, origin);
 }

@@ -2,7 +2,7 @@ import type { Place, Position } from '@/src/contract/common';
 import type { Measurement, SurveyPoint } from '@/src/contract/survey';
 import { surfaceDistance } from '../geodesy/lines';
 
-const FAR_FROM_ORIGIN_M = 10_000;
+const SITE_RADIUS_M = 10_000;
 
 export const positionOf = ({ lat, lon, h }: Position): Position => ({ lat, lon, h });
 
@@ -21,8 +21,11 @@ export function originFor(measurement: Measurement, projectOrigin: Position | nu
   return first ? positionOf(first) : null;
 }
 
-/** How far a place is from the origin, if that is far enough to suggest the wrong project. */
-export function suspectDistance(origin: Position | null, place: Place): number | null {
-  const distanceM = origin ? surfaceDistance(origin, place) : 0;
-  return distanceM > FAR_FROM_ORIGIN_M ? distanceM : null;
+export const isSameSite = (a: Place, b: Place): boolean => surfaceDistance(a, b) <= SITE_RADIUS_M;
+
+/** How far a measurement reaches from the origin, if that is far enough to suggest the wrong project. */
+export function suspectReachOf(measurement: Measurement, projectOrigin: Position | null): number | null {
+  const origin = originFor(measurement, projectOrigin);
+  const stray = origin && withAxisOrigin(measurement).find((point) => !isSameSite(origin, point));
+  return stray ? surfaceDistance(origin, stray) : null;
 }

@@ -1,5 +1,5 @@
 import type { Position } from '@/src/contract/common';
-import type { Measurement, MeasurementRecord, PointCheck, SurveyPoint } from '@/src/contract/survey';
+import type { Axis, Measurement, MeasurementRecord, PointCheck, SurveyPoint } from '@/src/contract/survey';
 import { toDegrees } from '../geodesy/angles';
 import { tangentPlaneAt } from '../geodesy/enu';
 import { trueAzimuth } from '../geodesy/lines';
@@ -99,6 +99,10 @@ export function resultsOf(measurement: Measurement, projectOrigin: Position | nu
   };
 }
 
+function placeAxis(axis: Axis, origin: Position): Axis {
+  return { ...axis, origin: { ...axis.origin, ...tangentPlaneAt(origin).toEnu(axis.origin) } };
+}
+
 type StoredResults = Pick<MeasurementRecord, 'areaM2' | 'heightDiffM' | 'slopeDeg'>;
 
 /** A measurement with every stored figure brought up to date. */
@@ -106,8 +110,10 @@ export function settleRecord<Source extends Measurement>(
   measurement: Source,
   projectOrigin: Position | null,
 ): Source & StoredResults {
-  const { points, checks, segments, areaM2 } = resultsOf(measurement, projectOrigin);
+  const origin = originFor(measurement, projectOrigin);
+  const { points, checks, segments, areaM2 } = resultsOf(measurement, origin);
+  const axis = measurement.axis && origin && placeAxis(measurement.axis, origin);
   const [first] = segments;
   const heightDiffM = first?.rise.uM ?? null;
-  return { ...measurement, points, checks, areaM2, heightDiffM, slopeDeg: first?.slopeDeg ?? null };
+  return { ...measurement, points, checks, axis, areaM2, heightDiffM, slopeDeg: first?.slopeDeg ?? null };
 }

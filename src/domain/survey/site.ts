@@ -27,3 +27,11 @@ export function siteOf(rows: Rows, project: Row<'project'>, buildingId?: string)
 }
 
 export const recordsOf = (site: Site): Row<'record'>[] => site.buildings.flatMap(({ records }) => records);
+
+export function recordsIn(rows: Rows, project: Row<'project'> | undefined): Row<'record'>[] {
+  return project ? recordsOf(siteOf(rows, project)) : [];
+}
+
+export function projectOf(rows: Rows, buildingId: string | null): Row<'project'> | undefined {
+  return rows.get('project', rows.get('building', buildingId)?.projectId);
+}

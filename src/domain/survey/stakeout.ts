@@ -1,4 +1,6 @@
-import type { Position } from '@/src/contract/common';
+import type { Bearing, Position } from '@/src/contract/common';
+import type { Axis, SurveyPoint } from '@/src/contract/survey';
+import { inNorth } from '../bearings/bearing';
 import { tangentPlaneAt } from '../geodesy/enu';
 import { fromOffsets, toOffsets, type Offsets } from '../geodesy/plane';
 
@@ -17,4 +19,12 @@ export function offsetsFrom({ origin, azimuthDeg }: Ray, position: Position): Of
 export function positionAt({ origin, azimuthDeg }: Ray, offsets: Offsets): Position {
   const { lat, lon } = tangentPlaneAt(origin).toPosition({ ...fromOffsets(offsets, azimuthDeg), u: 0 });
   return { lat, lon, h: origin.h };
+}
+
+/** Fixes a direction as a true azimuth, so that no later declination can turn it. Null if that needs one and there is none. */
+export function axisThrough(origin: SurveyPoint, given: Bearing, declinationDeg: number | null): Axis | null {
+  const fromTrue = inNorth(given, 'true', declinationDeg);
+  if (!fromTrue) return null;
+  const facing = { degrees: given.degrees, north: given.north, declinationDeg: fromTrue.declinationDeg };
+  return { origin, azimuthDeg: fromTrue.degrees, facing };
 }

@@ -1,3 +1,6 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import type { SurveyAdapters } from '.';
 
-export const surveyAdapters: SurveyAdapters = {};
+export const surveyAdapters: SurveyAdapters = {
+  pulse: () => void notificationAsync(NotificationFeedbackType.Success),
+};

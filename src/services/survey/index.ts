@@ -1,8 +1,19 @@
 import type { AccountCore } from '../core';
 
-export type SurveyAdapters = object;
-export type SurveyService = object;
+export interface SurveyAdapters {
+  /** A short vibration, for someone who is watching the pole's bubble and not the screen. */
+  pulse(): void;
+}
 
-export function createSurveyService(_account: AccountCore, _adapters: SurveyAdapters): SurveyService {
-  return {};
+export type SurveyService = SurveyAdapters;
+
+export function createSurveyService(
+  { state, foregroundAtom }: AccountCore,
+  adapters: SurveyAdapters,
+): SurveyService {
+  return {
+    pulse() {
+      if (state.get(foregroundAtom)) adapters.pulse();
+    },
+  };
 }
