@@ -1,0 +1,90 @@
+import { elapsedMs, type Accuracy, type Epoch } from './epoch';
+import { createSentenceScanner } from './sentences';
+
+/** Some receivers send GST less often than GGA, and some send it afterwards. */
+const ACCURACY_HOLDS_MS = 5000;
+/** Up to the correction age. Fewer fields mean that bytes were lost and the checksum matched by chance. */
+const GGA_FIELDS = 14;
+const LARGEST_VALUE = 1e6;
+
+function numberOf(field: string | undefined, least = 0): number | null {
+  if (!field) return null;
+  const value = +field;
+  return value >= least && value < LARGEST_VALUE && (value !== 0 || field.includes('0')) ? value : null;
+}
+
+/** Reads `hhmmss.ss`. */
+function timeOf(field: string | undefined): number | null {
+  const value = numberOf(field);
+  if (value === null || value >= 240_000) return null;
+  const minutes = ((value / 10_000) | 0) * 60 + (((value / 100) | 0) % 100);
+  return minutes * 60_000 + Math.round((value % 100) * 1000);
+}
+
+/** Reads `dddmm.mm`. */
+function degreesOf(field: string, sign: number, limit: number): number | null {
+  const value = numberOf(field);
+  if (value === null || !sign) return null;
+  const whole = (value / 100) | 0;
+  const minutes = value - whole * 100;
+  const degrees = whole + minutes / 60;
+  return minutes <= 60 && degrees <= limit ? sign * degrees : null;
+}
+
+function decimalsOf(field: string): number {
+  const point = field.indexOf('.');
+  return point < 0 ? 0 : field.length - point - 1;
+}
+
+function readGst(fields: string[]): Accuracy | null {
+  const timeMs = timeOf(fields[1]);
+  const north = numberOf(fields[6]);
+  const east = numberOf(fields[7]);
+  if (timeMs === null || north === null || east === null || north + east === 0) return null;
+  return { timeMs, horizontalM: Math.hypot(north, east), verticalM: numberOf(fields[8]) };
+}
+
+function readGga(gga: string, fields: string[], accuracy: Accuracy | null): Epoch {
+  const timeMs = timeOf(fields[1]);
+  const quality = numberOf(fields[6]) ?? 0;
+  const latField = fields[2] ?? '';
+  const lonField = fields[4] ?? '';
+  const lat = degreesOf(latField, fields[3] === 'N' ? 1 : fields[3] === 'S' ? -1 : 0, 90);
+  const lon = degreesOf(lonField, fields[5] === 'E' ? 1 : fields[5] === 'W' ? -1 : 0, 180);
+  const place = quality > 0 && timeMs !== null && lat !== null && lon !== null ? { lat, lon } : null;
+  const altitudeM = numberOf(fields[9], -LARGEST_VALUE);
+  const geoidSeparationM = numberOf(fields[11], -LARGEST_VALUE);
+  const satellites = numberOf(fields[7]);
+  const isRecent = accuracy && timeMs !== null && elapsedMs(accuracy.timeMs, timeMs) <= ACCURACY_HOLDS_MS;
+  return {
+    timeMs,
+    quality,
+    place,
+    h: place && altitudeM !== null && geoidSeparationM !== null ? altitudeM + geoidSeparationM : null,
+    geoidSeparationM,
+    minuteDecimals: Math.min(decimalsOf(latField), decimalsOf(lonField)),
+    satellites: satellites === null ? null : satellites | 0,
+    hdop: numberOf(fields[8]),
+    correctionAgeS: numberOf(fields[13]),
+    accuracy: isRecent ? accuracy : null,
+    gga,
+  };
+}
+
+/** Turns a receiver's bytes, however they are cut, into one epoch for each new GGA time. */
+export function createNmeaReader(onEpoch: (epoch: Epoch) => void): (bytes: Uint8Array) => void {
+  let accuracy: Accuracy | null = null;
+  let lastTimeMs: number | null = null;
+
+  return createSentenceScanner((body) => {
+    const fields = body.split(',');
+    if (body.startsWith('GST', 2)) {
+      accuracy = readGst(fields);
+    } else if (fields.length >= GGA_FIELDS) {
+      const epoch = readGga(body, fields, accuracy);
+      if (epoch.timeMs !== null && epoch.timeMs === lastTimeMs) return;
+      lastTimeMs = epoch.timeMs;
+      onEpoch(epoch);
+    }
+  });
+}
