@@ -1,0 +1,3 @@
+export { nearestFirst } from '@/src/domain/ntrip/sourceTable';
+export { fetchSourceTable } from './ntripClient';
+export { startSession } from './session';
