@@ -21,6 +21,7 @@ export function SimulatorPanel({ standIns }: { standIns: StandIn[] }): ReactNode
           <Icon name="flask" size={12} ink="onPrimary" />
         </View>
       </Touchable>
+      {standIns.map(({ Shortcut }, at) => Shortcut && <Shortcut key={at} />)}
       {open && (
         <Sheet title="Simulator" onClose={() => setOpen(false)}>
           <LoginControls onSignedIn={() => setOpen(false)} />

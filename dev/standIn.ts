@@ -6,6 +6,8 @@ export interface StandIn {
   adapters: Partial<Adapters>;
   /** Its part of the simulator panel. */
   Controls?: ComponentType;
+  /** Drawn beside the panel's tab, over every screen. */
+  Shortcut?: ComponentType;
   /** Browser tests and benchmarks reach these as `ziwuSimulator.<name>`. */
   handles?: Record<string, object>;
 }

@@ -1,0 +1,2 @@
+export { PoleHeightSheet } from '@/src/components/rtk/PoleHeightSheet';
+export { RtkConnectScreen } from './RtkConnectScreen';
