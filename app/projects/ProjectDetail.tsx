@@ -1,0 +1,90 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BuildingRow } from '@/src/components/projects/BuildingRow';
+import { NewBuildingForm } from '@/src/components/projects/NewBuildingForm';
+import { ProjectFacts } from '@/src/components/projects/ProjectFacts';
+import { ProjectForm } from '@/src/components/projects/ProjectForm';
+import { RowSections, type RowSection } from '@/src/components/projects/RowSections';
+import { SitePlan } from '@/src/components/projects/SitePlans';
+import { Starters } from '@/src/components/projects/Starters';
+import { SyncPill } from '@/src/components/sync/SyncPill';
+import { Button, IconButton } from '@/src/components/ui/Button';
+import { ListRow } from '@/src/components/ui/ListRow';
+import { Wrap } from '@/src/components/ui/Section';
+import type { Row } from '@/src/contract/rows';
+import { useDeleteRow } from '@/src/hooks/projects/useDeleteRow';
+import { useAction } from '@/src/hooks/useAction';
+import { useRows } from '@/src/hooks/useRows';
+import { EntryGrid } from '../navigation/EntryGrid';
+import { useAppNavigation } from '../navigation/useAppNavigation';
+import { useRowSections } from './useRowSections';
+
+interface ProjectDetailProps {
+  project: Row<'project'>;
+  /** Shows the project's name, for a pane that has no header. */
+  named?: boolean;
+  onLeave?(): void;
+}
+
+export function ProjectDetail({ project, named, onLeave }: ProjectDetailProps): ReactNode {
+  const { t } = useTranslation('projects');
+  const { id: projectId, name } = project;
+  const navigation = useAppNavigation();
+  const { filled, empty } = useRowSections('project', projectId);
+  const deleteRow = useDeleteRow();
+  const remove = useAction(() => deleteRow('project', projectId, name, onLeave));
+  const [sheet, setSheet] = useState<'project' | 'building'>();
+  const close = (): void => setSheet(undefined);
+  const address = project.address || t('project.no_address');
+
+  function openBuilding(buildingId: string): void {
+    close();
+    navigation.navigate('Building', { buildingId });
+  }
+
+  const buildings: RowSection = {
+    title: t('project.buildings'),
+    rows: useRows().list('building', projectId),
+    Row: BuildingRow,
+    addLabel: t('building.new'),
+    onOpen: openBuilding,
+    onAdd: () => setSheet('building'),
+  };
+  const header = (
+    <>
+      <ListRow
+        icon={named ? 'folder' : 'location'}
+        title={named ? name : address}
+        detail={named ? address : undefined}
+        actions={<IconButton icon="create" label={t('project.edit')} onPress={() => setSheet('project')} />}
+      >
+        <Wrap>
+          <SyncPill projectId={projectId} />
+        </Wrap>
+      </ListRow>
+      <SitePlan project={project} onPress={() => navigation.navigate('Map', { projectId })} />
+      <EntryGrid place="project" params={{ projectId }} />
+    </>
+  );
+  const footer = (
+    <>
+      <Starters title={t('project.add')} starters={empty} />
+      <ProjectFacts project={project} />
+      <Button
+        variant="danger"
+        icon="trash"
+        label={t('project.delete')}
+        onPress={remove.run}
+        className="mt-2"
+      />
+    </>
+  );
+
+  return (
+    <>
+      <RowSections header={header} sections={[buildings, ...filled]} footer={footer} />
+      {sheet === 'project' && <ProjectForm project={project} onSaved={close} onClose={close} />}
+      {sheet === 'building' && <NewBuildingForm project={project} onSaved={openBuilding} onClose={close} />}
+    </>
+  );
+}
