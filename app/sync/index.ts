@@ -1,7 +1,22 @@
-import type { AppFeature } from '../navigation/feature';
+import { phrase } from '@/src/services/language/translator';
+import { lazyFrom, type AppFeature } from '../navigation/feature';
 
 export type SyncParams = {
   Sync: undefined;
 };
 
-export const sync: AppFeature = { screens: {} };
+const part = lazyFrom(() => import('./screens'));
+
+export const sync: AppFeature<SyncParams> = {
+  screens: { Sync: { path: 'sync', component: part('SyncScreen') } },
+  entries: [
+    {
+      place: 'me',
+      order: 15,
+      icon: 'sync',
+      label: phrase('sync', 'title'),
+      route: 'Sync',
+      Badge: part('AccountSyncPill'),
+    },
+  ],
+};

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Pool } from 'pg';
+import { idSchema } from '@/src/contract/common';
 import { rowSchemas } from '@/src/contract/rows';
 import type { Change, Edit } from '@/src/contract/sync';
 import { CodedError } from '@/src/domain/errors';
@@ -7,7 +8,6 @@ import type { Intent, RowState } from '@/src/domain/sync/edits';
 import { parentIdOf } from '@/src/domain/sync/kinds';
 import { ACCOUNT_BYTES } from '@/src/domain/sync/limits';
 import { settle, type Ground } from '@/src/domain/sync/settle';
-import { idSchema } from '@/src/contract/common';
 import { transaction, type Transaction } from '../database/pool';
 import { contestedAmong, journalEdit, type Author } from './journal';
 import { findLineages, writeRows } from './rows';
@@ -28,7 +28,7 @@ async function groundFor(tx: Transaction, author: Author, edit: Edit, now: strin
     erased: new Set(stored.filter(({ fields }) => fields === null).map(({ id }) => id)),
     contested: new Set(await contestedAmong(tx, author, deletedIds, edit.seen)),
     now,
-    takesOrphans: author.deviceId === null,
+    offered: author.deviceId === null,
     schemas: rowSchemas,
   };
 }
@@ -55,12 +55,21 @@ export function applyEdit(pool: Pool, author: Author, edit: Edit): Promise<void>
 }
 
 /** Makes one edit for a user on the server itself. Their devices get it with their next pull. */
-export function applyIntents(
+export async function applyIntents(
   pool: Pool,
   userId: string,
   intents: Intent[],
   at = new Date().toISOString(),
 ): Promise<void> {
-  const changes = intents.map((intent) => (intent.op === 'update' ? { ...intent, before: {} } : intent));
+  const stored = await findLineages(
+    pool,
+    userId,
+    intents.map(({ id }) => id),
+  );
+  const changes = intents.map((intent) =>
+    intent.op === 'update'
+      ? { ...intent, before: stored.find(({ id }) => id === intent.id)?.fields ?? {} }
+      : intent,
+  );
   return applyEdit(pool, { userId, deviceId: userId }, { id: randomUUID(), at, seen: null, changes });
 }

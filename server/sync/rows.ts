@@ -10,10 +10,10 @@ const ROW = `kind, id, fields, created_at as "createdAt", updated_at as "updated
   to_char(deleted_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "deletedAt"`;
 
 /** The rows and all their ancestors. */
-export function findLineages(tx: Transaction, userId: string, ids: string[]): Promise<StoredRow[]> {
+export function findLineages(db: Db, userId: string, ids: string[]): Promise<StoredRow[]> {
   // The subqueries keep each step on the primary key, whatever the planner believes about this user.
   return queryAll<StoredRow>(
-    tx,
+    db,
     `with recursive wanted (row_id) as (
        select unnest($2::uuid[])
        union

@@ -10,7 +10,7 @@ import { measurementRecordSchema } from './survey';
 
 /** What the server tells the user when two devices disagreed. Deleting the note dismisses it. */
 const conflictSchema = z.object({
-  cause: z.enum(['overwritten', 'origin', 'declined', 'revived']),
+  cause: z.enum(['overwritten', 'recovered', 'origin', 'declined', 'revived']),
   rowId: idSchema,
   /** The values that lost, by field. */
   displaced: z.looseObject({ image: imageRefSchema.optional() }),

@@ -1,4 +1,5 @@
 import type { Change, Edit } from '@/src/contract/sync';
+import { CodedError } from '../errors';
 import { parentIdOf } from './kinds';
 import { BATCH_BYTES, EDITS_PER_PUSH } from './limits';
 
@@ -11,7 +12,7 @@ export interface QueuedEdit extends Edit {
 
 export interface Refused {
   edit: QueuedEdit;
-  code: string;
+  error: CodedError;
   /** Later edits that build on it. */
   waiting: QueuedEdit[];
 }
@@ -46,7 +47,8 @@ export function sortQueue(queue: readonly QueuedEdit[]): SortedQueue {
 
   for (const edit of queue) {
     let holder = holders.size > 0 ? holderOf(edit) : undefined;
-    if (edit.refusal) sorted.refused.push((holder = { edit, code: edit.refusal, waiting: [] }));
+    if (edit.refusal)
+      sorted.refused.push((holder = { edit, error: new CodedError(edit.refusal), waiting: [] }));
     else (holder?.waiting ?? sorted.ready).push(edit);
     if (holder) for (const key of edit.changes.flatMap(sets)) holders.set(key, holder);
   }

@@ -1,5 +1,5 @@
 import { dequal } from 'dequal/lite';
-import type { Fields, RowKind, rowSchemas } from '@/src/contract/rows';
+import type { Fields, rowSchemas } from '@/src/contract/rows';
 import type { Change, Edit } from '@/src/contract/sync';
 import { CodedError } from '../errors';
 import { withDerived } from './derived';
@@ -15,8 +15,8 @@ export interface Ground {
   contested: Set<string>;
   /** The database's time. A delete expires by it, never by a device's clock. */
   now: string;
-  /** After a restore, a row can come back before its parent, which another device holds. */
-  takesOrphans: boolean;
+  /** The edit gives a row back to a restored server. Its parent may come later, from another device. */
+  offered: boolean;
   schemas: typeof rowSchemas;
 }
 
@@ -29,10 +29,17 @@ type Write = Extract<Change, { fields: FieldValues }>;
 
 const isBlank = (value: unknown): boolean => value === undefined || value === null || value === '';
 
+/** A field that this server does not know is refused, not dropped in silence. */
+function accepted(change: Write, parsed: FieldValues | undefined): FieldValues {
+  if (parsed && Object.keys(change.fields).every((name) => Object.hasOwn(parsed, name))) return parsed;
+  throw new CodedError('sync.invalid');
+}
+
 /** Decides what an edit does to the server's rows. It throws when the edit is refused. */
 export function settle(edit: Edit, ground: Ground): Outcome {
   const changed = new Map<string, RowState>();
   const notes: Outcome['notes'] = [];
+  const deletedHere = new Set(edit.changes.filter(({ op }) => op === 'delete').map(({ id }) => id));
   const find: FindRow = (id) => changed.get(id) ?? ground.rows.get(id);
   const missing = (id: string): CodedError =>
     new CodedError(ground.erased.has(id) ? 'sync.erased' : 'sync.missing');
@@ -46,36 +53,31 @@ export function settle(edit: Edit, ground: Ground): Outcome {
     if (row) changed.set(row.id, row);
   }
 
-  function checked(kind: RowKind, fields: FieldValues): FieldValues | undefined {
-    return ground.schemas[kind].safeParse(fields).data;
+  /** Undefined when the schema rejects the fields. */
+  function normalised(row: RowState, given: FieldValues): FieldValues | undefined {
+    const fields = ground.schemas[row.kind].safeParse({ ...row.fields, ...given }).data;
+    return fields && withDerived({ ...row, fields }, find);
   }
 
-  /** The author's results may rest on an origin that lost to another, and that alone is no conflict. */
-  function seenBy(change: Write, current: RowState): FieldValues {
-    if (change.op === 'create') return {};
-    const fields = checked(change.kind, { ...current.fields, ...change.before });
-    return fields ? withDerived({ ...current, fields }, find) : change.before;
-  }
-
-  function noteDisplaced(change: Write, current: RowState, fields: FieldValues): void {
+  /** Values are compared as this server derives them, since the author's may rest on an origin that lost. */
+  function overwrite(change: Write, current: RowState): void {
+    const names = Object.keys(change.fields);
+    const given = accepted(change, normalised(current, change.fields));
+    const seen = (change.op === 'update' && normalised(current, pick(change.before, names))) || {};
     const held = current.fields;
-    const seen = seenBy(change, current);
-    const given = withDerived({ ...current, fields }, find);
-    const names = Object.keys(change.fields).filter(
+    const meant = names.filter((name) => !dequal(given[name], seen[name]));
+    const clashing = meant.filter(
       (name) => !isBlank(held[name]) && !dequal(held[name], given[name]) && !dequal(held[name], seen[name]),
     );
-    const lost = names.filter((name) => change.kind !== 'project' || name !== 'origin');
-    if (lost.length < names.length) note('origin', change.id, { origin: given.origin });
-    if (lost.length > 0) note('overwritten', change.id, pick(held, lost));
+    const displaced = clashing.filter((name) => change.kind !== 'project' || name !== 'origin');
+    if (displaced.length < clashing.length) note('origin', change.id, { origin: given.origin });
+    if (displaced.length > 0) note(ground.offered ? 'recovered' : 'overwritten', change.id, pick(held, displaced));
+    apply({ ...change, fields: pick(given, meant) }, edit.at);
   }
 
   function write(change: Write, current: RowState | undefined): void {
-    const fields = checked(change.kind, { ...current?.fields, ...change.fields });
-    // A field that this server does not know would otherwise be dropped in silence.
-    if (!fields || Object.keys(change.fields).some((name) => !(name in fields))) {
-      throw new CodedError('sync.invalid');
-    }
-    if (current) noteDisplaced(change, current, fields);
+    if (current) return overwrite(change, current);
+    const fields = accepted(change, ground.schemas[change.kind].safeParse(change.fields).data);
     apply({ ...change, fields }, edit.at);
   }
 
@@ -85,7 +87,7 @@ export function settle(edit: Edit, ground: Ground): Outcome {
     const parentId = parentIdOf(row.kind, row.fields);
     if (parentId !== null && lineage.length === 1) {
       if (find(parentId)) throw new CodedError('sync.invalid');
-      if (!ground.takesOrphans || ground.erased.has(parentId)) throw missing(parentId);
+      if (!ground.offered || ground.erased.has(parentId)) throw missing(parentId);
     }
     changed.set(row.id, { ...row, fields: withDerived(row, find) });
     for (const { kind, id, deletedAt } of lineage) {
@@ -95,14 +97,12 @@ export function settle(edit: Edit, ground: Ground): Outcome {
     }
   }
 
-  const deletedHere = new Set<string>();
   for (const change of edit.changes) {
     const current = find(change.id);
     if (current && current.kind !== change.kind) throw new CodedError('sync.invalid');
     if (change.op === 'delete') {
       if (current?.deletedAt === null && ground.contested.has(change.id)) note('declined', change.id);
       else apply(change, ground.now);
-      deletedHere.add(change.id);
     } else if (!current && change.op !== 'create') throw missing(change.id);
     else if ('fields' in change) write(change, current);
     else apply(change, edit.at);

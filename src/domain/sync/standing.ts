@@ -1,6 +1,6 @@
 import type { ImageRef } from '@/src/contract/images';
 import type { Row, RowKind } from '@/src/contract/rows';
-import { lineageOf } from './edits';
+import { lineageOf, type RowState } from './edits';
 import { imagesOf, parentLinks, rowKinds } from './kinds';
 import type { QueuedEdit } from './queue';
 import type { Rows } from './rowIndex';
@@ -17,15 +17,19 @@ export interface Backlog {
   unsentImageIds: readonly string[];
 }
 
-/** The conflict notes whose rows the user can still see, newest first. */
-export function openNotes(rows: Rows): Row<'conflict'>[] {
-  const isInSight = (id: string): boolean => {
-    const state = rows.stateOf(id);
-    return state !== undefined && rows.get(state.kind, id) !== undefined;
-  };
+export interface Conflict {
+  note: Row<'conflict'>;
+  row: RowState;
+}
+
+/** The conflicts over rows that the user can still see, newest first. */
+export function openConflicts(rows: Rows): Conflict[] {
   return rows
     .list('conflict')
-    .filter(({ rowId }) => isInSight(rowId))
+    .flatMap((note) => {
+      const row = rows.stateOf(note.rowId);
+      return row && rows.get(row.kind, row.id) ? [{ note, row }] : [];
+    })
     .reverse();
 }
 
@@ -34,7 +38,7 @@ function standingOf(edits: readonly QueuedEdit[], images: number, notes: number)
 }
 
 export function overallStanding({ rows, queue, unsentImageIds }: Backlog): Standing {
-  return standingOf(queue, unsentImageIds.length, openNotes(rows).length);
+  return standingOf(queue, unsentImageIds.length, openConflicts(rows).length);
 }
 
 function imagesUnder(rows: Rows, kind: RowKind, id: string): ImageRef[] {
@@ -56,6 +60,6 @@ export function projectStanding({ rows, queue, unsentImageIds }: Backlog, projec
   return standingOf(
     queue.filter(({ changes }) => changes.some(({ id }) => isInside(id))),
     unsentImageIds.filter((id) => images.has(id)).length,
-    openNotes(rows).filter(({ rowId }) => isInside(rowId)).length,
+    openConflicts(rows).filter(({ row }) => isInside(row.id)).length,
   );
 }

@@ -1,0 +1,2 @@
+export { AccountSyncPill } from '@/src/components/sync/SyncPill';
+export { SyncScreen } from './SyncScreen';

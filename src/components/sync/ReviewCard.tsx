@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { RowState } from '@/src/domain/sync/edits';
+import { formatMinute } from '@/src/domain/text/dates';
+import { useRowWords } from '@/src/hooks/sync/useRowWords';
+import { IconDisc } from '../ui/Icon';
+import { Panel } from '../ui/Panel';
+import { Text } from '../ui/Text';
+import type { Tone } from '../ui/tones';
+import { kindIcons } from './kindIcons';
+
+interface ReviewCardProps {
+  tone: Tone;
+  row: RowState;
+  at: string;
+  /** What happened. */
+  text: string;
+  children: ReactNode;
+}
+
+/** Something about one row that waits for the user's decision. */
+export function ReviewCard({ tone, row, at, text, children }: ReviewCardProps): ReactNode {
+  const { nameOf, placeOf } = useRowWords();
+  return (
+    <Panel role="group" aria-label={nameOf(row)} className="gap-3 p-3">
+      <View className="flex-row items-center gap-3">
+        <IconDisc name={kindIcons[row.kind]} tone={tone} />
+        <View className="flex-1 gap-0.5">
+          <Text weight="semibold">{nameOf(row)}</Text>
+          <Text variant="small" ink="secondary">
+            {placeOf(row)}
+          </Text>
+          <Text variant="caption" ink="secondary">
+            {formatMinute(at)}
+          </Text>
+        </View>
+      </View>
+      <Text variant="small">{text}</Text>
+      {children}
+    </Panel>
+  );
+}

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import type { Bearing, Place } from '@/src/contract/common';
+import type { Fields } from '@/src/contract/rows';
+import type { Axis, SurveyPoint } from '@/src/contract/survey';
+import { resultsOf } from '@/src/domain/survey/results';
+import { formatArea, formatMetres } from '@/src/domain/survey/units';
+import type { RowState } from '@/src/domain/sync/edits';
+import { parentLinks } from '@/src/domain/sync/kinds';
+import { formatNumber } from '@/src/domain/text/numbers';
+import { useBearingText } from '../bearings/useBearingText';
+import { useRows } from '../useRows';
+import { useRowWords } from './useRowWords';
+
+export interface FieldWords {
+  labelOf(name: string): string;
+  valueOf(row: RowState, name: string): string;
+}
+
+const LISTED = 12;
+
+const listOf = (texts: string[]): string =>
+  texts.slice(0, LISTED).join(', ') + (texts.length > LISTED ? '…' : '');
+
+/** Words for any field of any row, for showing two values side by side. */
+export function useFieldWords(): FieldWords {
+  const { t } = useTranslation(['sync', 'common', 'projects']);
+  const { summary } = useBearingText();
+  const { nameOf } = useRowWords();
+  const rows = useRows();
+
+  function pointLines(points: SurveyPoint[]): string[] {
+    const count = t('value.points', { count: points.length });
+    if (points.length === 0) return [count];
+    const poles = new Set(points.map(({ poleHeightM }) => formatMetres(poleHeightM, 3)));
+    return [count, listOf(points.map(({ name }) => name)), t('value.pole', { heights: listOf([...poles]) })];
+  }
+
+  function resultLines(record: Fields<'record'>): string[] {
+    const { areaM2, lengthM } = resultsOf(record, null);
+    if (areaM2 !== null) return [formatArea(areaM2)];
+    return lengthM !== null && record.type === 'line' ? [formatMetres(lengthM)] : [];
+  }
+
+  function textOf(value: unknown): string {
+    if (value === null || value === undefined || value === '') return t('common:not_set');
+    if (typeof value === 'number') return formatNumber(value, Number.isInteger(value) ? 0 : 2);
+    if (typeof value === 'boolean') return t(value ? 'value.yes' : 'value.no');
+    if (typeof value !== 'object') return String(value);
+    if ('degrees' in value && 'north' in value) return summary(value as Bearing);
+    if (!('lat' in value)) return listOf(Object.values(value).map(textOf));
+    const { lat, lon } = value as Place;
+    return `${formatNumber(lat, 6)}°, ${formatNumber(lon, 6)}°`;
+  }
+
+  return {
+    labelOf: (name) => t(`fields.${name}`, { defaultValue: t('fields.other') }),
+    valueOf({ kind, fields }, name) {
+      const value = fields[name];
+      if (name === parentLinks[kind]?.field) {
+        const parent = rows.stateOf(String(value));
+        return parent ? nameOf(parent) : t('common:unknown');
+      }
+      if (name === 'points' || name === 'checks') {
+        const results = name === 'points' ? resultLines(fields as Fields<'record'>) : [];
+        return [...pointLines(value as SurveyPoint[]), ...results].join('\n');
+      }
+      if (name === 'kind' && (value === 'yang' || value === 'yin')) return t(`projects:building.${value}`);
+      return textOf(name === 'axis' ? (value as Axis | null)?.facing : value);
+    },
+  };
+}
