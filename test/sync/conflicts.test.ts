@@ -93,7 +93,7 @@ test('of two origins the first stays, and the other record is worked out again f
 
 test('a row with a derived id is one live row, made on two devices or again after a delete', async () => {
   const { phone, tablet } = await site();
-  const favour = { op: 'create', kind: 'favorite', id: randomUUID(), fields: { bookId: 'zang-shu' } };
+  const favour = { op: 'create', kind: 'favorite', id: randomUUID(), fields: { bookId: randomUUID() } };
   await phone.save(favour);
   await tablet.save(favour);
   await syncAll(phone, tablet);
@@ -104,4 +104,19 @@ test('a row with a derived id is one live row, made on two devices or again afte
   await tablet.save(favour);
   await syncAll(tablet, phone);
   expect([phone.rows.list('favorite').length, phone.notes()]).toEqual([1, []]);
+});
+
+test('a rename that only recomputes the results displaces no points', async () => {
+  const { phone, tablet, buildingId } = await site();
+  const { points } = phone.rows.get('record', await phone.create('record', aRecord({ buildingId })));
+  await syncAll(phone, tablet);
+  const [{ id }] = tablet.rows.list('record', buildingId);
+  await phone.update('record', id, { points: points.slice(0, 3) });
+  await tablet.update('record', id, {
+    name: 'Terrace',
+    points: points.map((point) => ({ ...point, e: point.e + 1e-9 })),
+  });
+  await syncAll(phone, tablet);
+  expect(tablet.rows.get('record', id)).toMatchObject({ name: 'Terrace', areaM2: expect.closeTo(50) });
+  expect(tablet.notes()).toEqual([]);
 });

@@ -71,7 +71,8 @@ export function settle(edit: Edit, ground: Ground): Outcome {
     );
     const displaced = clashing.filter((name) => change.kind !== 'project' || name !== 'origin');
     if (displaced.length < clashing.length) note('origin', change.id, { origin: given.origin });
-    if (displaced.length > 0) note(ground.offered ? 'recovered' : 'overwritten', change.id, pick(held, displaced));
+    if (displaced.length > 0)
+      note(ground.offered ? 'recovered' : 'overwritten', change.id, pick(held, displaced));
     apply({ ...change, fields: pick(given, meant) }, edit.at);
   }
 

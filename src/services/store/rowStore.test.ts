@@ -56,3 +56,28 @@ test('data from a newer release is refused, not misread', async () => {
   const storage = memoryStorage({ 'user/a/row/x': '{"format":2,"value":{}}' });
   await expect(open(storage)).rejects.toMatchObject({ code: 'common.newer_format' });
 });
+
+test('work saved under a project that was deleted meanwhile brings it back', async () => {
+  const store = await open(memoryStorage());
+  const projectId = await store.create('project', aProject());
+  await store.remove('project', projectId);
+  const id = await store.create('building', aBuilding({ projectId }));
+  expect(store.rows.list('building', projectId)).toMatchObject([{ id }]);
+});
+
+test('an edit too large to be read back is refused, and nothing is written', async () => {
+  const storage = memoryStorage();
+  const store = await open(storage);
+  const fields = aBuilding({
+    projectId: await store.create('project', aProject()),
+    notes: '记'.repeat(2000),
+  });
+  const intents = Array.from({ length: 400 }, () => ({
+    op: 'create',
+    kind: 'building',
+    id: randomUUID(),
+    fields,
+  }));
+  await expect(store.save(...intents)).rejects.toMatchObject({ code: 'sync.too_large' });
+  expect(storage.items.size).toBe(1);
+});
