@@ -12,7 +12,7 @@ const zones = [
   { target: ['./src/domain', './src/contract', './server'], from: [...appLayers, './constants', './assets'] },
   { target: ['./app', './src', './index.ts'], from: './server' },
   {
-    target: ['./app', './src', './server', './constants', './assets', './index.ts'],
+    target: ['./app', './src', './server', './scripts', './constants', './assets', './index.ts'],
     from: ['./dev', './test'],
   },
   { target: './dev', from: './test' },

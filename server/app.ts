@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance } from 'fastify';
@@ -5,14 +6,16 @@ import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fast
 import type { ServerContext } from './context';
 import { answerError } from './http/errors';
 import { guardRoutes } from './http/guard';
+import { loggerOptions } from './http/logging';
 import { refusal } from './http/refusal';
+import { addSecurityHeaders } from './http/securityHeaders';
 import { serveWebApp } from './http/webApp';
 
 /** The whole server, built but not listening. */
 export async function buildServer(context: ServerContext): Promise<FastifyInstance> {
   const { config, pool, features } = context;
   const server = Fastify({
-    logger: { level: config.LOG_LEVEL },
+    logger: loggerOptions(config),
     trustProxy: config.TRUSTED_PROXIES,
     requestTimeout: 120_000,
     frameworkErrors: answerError,
@@ -21,6 +24,8 @@ export async function buildServer(context: ServerContext): Promise<FastifyInstan
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(answerError);
 
+  await addSecurityHeaders(server);
+  await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await server.register(cors, {
     origin: config.ALLOWED_ORIGINS,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

@@ -2,6 +2,7 @@ import { account } from './account';
 import { auth } from './auth';
 import { classics } from './classics';
 import { community } from './community';
+import { health } from './health';
 import { images } from './images';
 import { membership } from './membership';
 import { shop } from './shop';
@@ -15,6 +16,7 @@ export const features: ServerFeature[] = [
   auth,
   classics,
   community,
+  health,
   images,
   membership,
   shop,

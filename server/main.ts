@@ -8,7 +8,7 @@ import { membershipAdapters } from './membership/adapters';
 import { startServer } from './start';
 
 async function main(): Promise<void> {
-  const config = readConfig(process.env);
+  const config = readConfig({ WEB_FOLDER: 'dist/web', ...process.env });
   const server = await startServer({
     config,
     features,

@@ -3,6 +3,7 @@ import { accountEndpoints, accountErrors } from './account';
 import { authEndpoints, authErrors } from './auth';
 import { classicsEndpoints, classicsErrors } from './classics';
 import { communityEndpoints, communityErrors } from './community';
+import { healthEndpoints } from './health';
 import { imagesEndpoints, imagesErrors } from './images';
 import { membershipEndpoints, membershipErrors } from './membership';
 import { shopEndpoints, shopErrors } from './shop';
@@ -16,6 +17,7 @@ export const endpoints = {
   ...authEndpoints,
   ...classicsEndpoints,
   ...communityEndpoints,
+  ...healthEndpoints,
   ...imagesEndpoints,
   ...membershipEndpoints,
   ...shopEndpoints,

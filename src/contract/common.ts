@@ -76,4 +76,5 @@ export const commonErrors = {
   'common.too_large': 413,
   'common.too_often': 429,
   'common.server': 500,
+  'common.offline': 503,
 } as const;
