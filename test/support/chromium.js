@@ -10,7 +10,22 @@ function findChromium() {
   return found;
 }
 
+/** This list replaces Playwright's own, so it repeats the entries that keep the browser off the network. */
+const unwantedFeatures = [
+  ...[
+    'AimEnabled',
+    'LensOverlay',
+    'MediaRouter',
+    'NetworkTimeServiceQuerying',
+    'OptimizationHints',
+    'PreconnectToSearch',
+  ],
+  ...['DestroyProfileOnBrowserClose', 'HttpsUpgrades', 'PaintHolding', 'ThirdPartyStoragePartitioning'],
+  // Each window would otherwise start renderers that no test uses.
+  ...['PreloadTopChromeWebUI', 'SpareRendererForSitePerProcess', 'WebUIOmniboxAimPopup', 'WebUIOmniboxPopup'],
+];
+
 exports.chromiumOptions = () => ({
   executablePath: findChromium(),
-  args: ['--use-fake-device-for-media-stream', '--disable-quic'],
+  args: ['--use-fake-device-for-media-stream', '--disable-quic', `--disable-features=${unwantedFeatures}`],
 });
