@@ -10,11 +10,13 @@ export interface Search {
   term: string;
 }
 
-export function useSearch(): Search {
-  const [text, setText] = useState('');
-  const [term, setTerm] = useState('');
+const termOf = (text: string): string => [...text.trim()].slice(0, NAME_LENGTH).join('');
+
+export function useSearch(initial = ''): Search {
+  const [text, setText] = useState(initial);
+  const [term, setTerm] = useState(termOf(initial));
   useEffect(() => {
-    const timer = setTimeout(() => setTerm([...text.trim()].slice(0, NAME_LENGTH).join('')), TYPING_PAUSE_MS);
+    const timer = setTimeout(() => setTerm(termOf(text)), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
   }, [text]);
   return { text, setText, term };

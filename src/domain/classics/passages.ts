@@ -24,6 +24,14 @@ export function partsFor({ start, end }: Span): PartRange {
   return { first: partOf(Math.max(0, start - PASSAGE_LENGTH)), last: partOf(end) };
 }
 
+/** The parts that the reader needs to open at an offset, with a screenful to spare on each side. */
+export function openingParts(offset: number): PartRange {
+  return partsFor({ start: offset - PASSAGE_LENGTH, end: offset + 2 * PASSAGE_LENGTH });
+}
+
+export const percentOf = (offset: number, { length }: { length: number }): string =>
+  `${Math.min(100, Math.round((100 * offset) / length))}%`;
+
 export function passagesIn(passages: Passage[], span: Span): Passage[] {
   return passages.filter((passage) => passage.start < span.end && span.start < endOf(passage));
 }

@@ -11,7 +11,7 @@ export interface Sentence extends Span {
 /** Up to a full stop; failing that up to a comma or a space; and in unpunctuated text, one breath. */
 const SENTENCE = /[^。！？；!?]{1,48}(?:[。！？；!?]+[」』”’）]*|$)|.{1,48}[，、：,.\s]|.{1,28}/gu;
 
-function sentencesOf({ start, text, glosses }: Passage): Sentence[] {
+export function sentencesOf({ start, text, glosses }: Passage): Sentence[] {
   const cuts = [0, ...glosses.flat()];
   return cuts.flatMap((cut, at) =>
     Array.from(text.slice(cut, cuts[at + 1]).matchAll(SENTENCE))
@@ -22,13 +22,4 @@ function sentencesOf({ start, text, glosses }: Passage): Sentence[] {
         spoken: Array.from(words, (character) => variants.get(character) ?? character).join(''),
       })),
   );
-}
-
-/** The sentence that holds the offset, or else the next one. */
-export function sentenceFrom(passages: Passage[], offset: number): Sentence | undefined {
-  for (const passage of passages) {
-    const sentence = sentencesOf(passage).find(({ end }) => end > offset);
-    if (sentence) return sentence;
-  }
-  return undefined;
 }

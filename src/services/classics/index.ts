@@ -1,8 +1,23 @@
 import type { AccountCore } from '../core';
+import type { Library } from './library';
+import type { Speech } from './speech';
 
-export type ClassicsAdapters = object;
-export type ClassicsService = object;
+export interface ClassicsAdapters {
+  speech: Speech;
+}
 
-export function createClassicsService(_account: AccountCore, _adapters: ClassicsAdapters): ClassicsService {
-  return {};
+export interface ClassicsService extends ClassicsAdapters {
+  /** Loads on first use, since it brings the tables of character forms. */
+  library(): Promise<Library>;
+}
+
+export function createClassicsService(account: AccountCore, adapters: ClassicsAdapters): ClassicsService {
+  let library: Library | undefined;
+  return {
+    ...adapters,
+    async library() {
+      const { openLibrary } = await import('./library');
+      return (library ??= openLibrary(account));
+    },
+  };
 }

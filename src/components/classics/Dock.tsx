@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconName } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+interface DockProps {
+  label: string;
+  /** For a bar that something in progress has put there. */
+  active?: boolean;
+  children: ReactNode;
+}
+
+/** A bar under the page. */
+export function Dock({ label, active, children }: DockProps): ReactNode {
+  return (
+    <View
+      role="toolbar"
+      aria-label={label}
+      className={`mx-2 mb-2 flex-row flex-wrap items-center justify-center rounded-xl border bg-surface px-1 ${active ? 'border-primary' : 'border-border'}`}
+    >
+      {children}
+    </View>
+  );
+}
+
+interface DockButtonProps {
+  icon: IconName;
+  label: string;
+  onPress(): void;
+}
+
+export function DockButton({ icon, label, onPress }: DockButtonProps): ReactNode {
+  return (
+    <Touchable
+      onPress={() => onPress()}
+      className="min-h-14 min-w-11 grow items-center justify-center gap-0.5 px-1 py-1"
+    >
+      <Icon name={icon} size={22} />
+      <Text variant="caption" ink="secondary">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

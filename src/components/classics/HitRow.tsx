@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import type { Hit } from '@/src/contract/classics';
+import { useCitation } from '@/src/hooks/classics/useCitation';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { bookFace } from './typeface';
+
+interface HitRowProps {
+  hit: Hit;
+  onPress(): void;
+  className: string;
+}
+
+export function HitRow({ hit, onPress, className }: HitRowProps): ReactNode {
+  const { place } = useCitation();
+  return (
+    <Touchable onPress={() => onPress()} className={`gap-1 border-border p-3 ${className}`}>
+      <Text style={{ fontFamily: bookFace }}>
+        {hit.before}
+        <Text ink="primary" weight="bold" className="bg-tint">
+          {hit.match}
+        </Text>
+        {hit.after}
+      </Text>
+      <Text variant="caption" ink="secondary">
+        {place(hit)}
+      </Text>
+    </Touchable>
+  );
+}
