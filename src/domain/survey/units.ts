@@ -11,10 +11,6 @@ export const toMu = (areaM2: number): number => (areaM2 * 15) / 10_000;
 /** Stands where a figure cannot be given yet. */
 export const NO_VALUE = '—';
 
-/** Centimetres within a step or two, and metres beyond. */
-export const formatShortOrLong = (metres: number): string =>
-  metres < 2 ? formatCentimetres(metres) : formatMetres(metres);
-
 export const formatPosition = ({ lat, lon, h }: Position): string =>
   `${formatNumber(lat, 8)}°, ${formatNumber(lon, 8)}°, ${formatMetres(h, 3)}`;
 

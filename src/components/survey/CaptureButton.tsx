@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import type { Capture } from '@/src/hooks/rtk/useCapture';
+import { Button } from '../ui/Button';
+
+interface CaptureButtonProps {
+  label: string;
+  capture: Capture;
+  disabled?: boolean;
+}
+
+/** A field screen's main action. It takes most of the footer's spare width. */
+export function CaptureButton({ label, capture, disabled }: CaptureButtonProps): ReactNode {
+  return (
+    <Button
+      icon="radio-button-on"
+      label={label}
+      disabled={capture.disabled || disabled}
+      onPress={capture.start}
+      className="grow-[6]"
+    />
+  );
+}
