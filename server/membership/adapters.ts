@@ -1,7 +1,11 @@
 import type { Config } from '../config';
+import { verifierFor, type ReceiptVerifier } from './receipts';
 
-export type MembershipAdapters = object;
+export interface MembershipAdapters {
+  verifyReceipt: ReceiptVerifier;
+}
 
-export function membershipAdapters(_config: Config): MembershipAdapters {
-  return {};
+/** Production trusts only the receipts that it has signed itself. */
+export function membershipAdapters(config: Config): MembershipAdapters {
+  return { verifyReceipt: verifierFor(config.SERVER_SECRET) };
 }

@@ -1,13 +1,7 @@
 import type { Standing } from '@/src/contract/membership';
-import { dayAt, tierOn, type Entitlement } from '@/src/domain/membership/entitlements';
+import { dayAt, tierOn, type Entitlement, type Holdings } from '@/src/domain/membership/entitlements';
 import type { Tier } from '@/src/domain/membership/tiers';
 import { queryOne, type Db } from '../database/pool';
-
-interface Holdings {
-  entitlements: Entitlement[];
-  /** The day that it is for the user. */
-  today: string;
-}
 
 export async function holdingsOf(db: Db, userId: string): Promise<Holdings> {
   const { entitlements, utcOffsetMin } = await queryOne<{
@@ -48,4 +42,8 @@ export async function noteTimeZone(db: Db, userId: string, utcOffsetMin: number)
      on conflict (user_id) do update set utc_offset_min = $2 where c.utc_offset_min <> $2`,
     [userId, utcOffsetMin],
   );
+}
+
+export function countMembers(db: Db): Promise<{ count: number }> {
+  return queryOne(db, 'select count(distinct user_id) from entitlements where expires_at >= current_date');
 }

@@ -1,8 +1,11 @@
 import type { ServerFeature } from '../feature';
 import { standingOf } from './entitlements';
-import { membershipRoutes } from './routes';
+import { memberRoutes, staffMembershipRoutes } from './routes';
 
 export const membership: ServerFeature = {
-  routes: membershipRoutes,
+  routes(api, context) {
+    memberRoutes(api, context);
+    staffMembershipRoutes(api, context);
+  },
   dataOf: async (db, userId) => ({ membership: await standingOf(db, userId) }),
 };

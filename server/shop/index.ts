@@ -1,3 +1,19 @@
 import type { ServerFeature } from '../feature';
+import { ordersOf } from './orders';
+import { picturesOfProducts } from './products';
+import { shopperRoutes } from './routes';
+import { staffOrderRoutes, staffShopRoutes } from './staffRoutes';
+import { forgetCustomer, lapseOverdueOrders } from './steps';
 
-export const shop: ServerFeature = { routes: () => undefined };
+export const shop: ServerFeature = {
+  routes(api, context) {
+    shopperRoutes(api, context);
+    staffOrderRoutes(api, context);
+    staffShopRoutes(api, context);
+  },
+  tidy: ({ pool }) => lapseOverdueOrders(pool),
+  showsImage: async (db, imageId) => (await picturesOfProducts(db, [imageId])).length > 0,
+  imagesInUse: picturesOfProducts,
+  dataOf: async (db, userId) => ({ orders: await ordersOf(db, userId) }),
+  forget: forgetCustomer,
+};

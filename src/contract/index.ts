@@ -11,6 +11,7 @@ export * from './projects';
 export * from './rows';
 export * from './rtk';
 export * from './shop';
+export * from './staff';
 export * from './study';
 export * from './support';
 export * from './survey';

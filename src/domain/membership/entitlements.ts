@@ -10,6 +10,12 @@ export interface Entitlement {
   expiresAt: string;
 }
 
+export interface Holdings {
+  entitlements: Entitlement[];
+  /** The day that it is for the user. */
+  today: string;
+}
+
 /** What a plan sells. */
 export interface Term {
   tier: PaidTier;
@@ -17,6 +23,7 @@ export interface Term {
 }
 
 export const LONGEST_TERM_DAYS = 3660;
+export const RECEIPTS_AT_ONCE = 200;
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
@@ -35,6 +42,10 @@ export function daysAfter(day: string, days: number): string {
 /** Those that have not ended, the one in force first. */
 export function liveOn(entitlements: Entitlement[], day: string): Entitlement[] {
   return entitlements.filter(({ expiresAt }) => expiresAt >= day).sort((a, b) => rankOf(b) - rankOf(a));
+}
+
+export function lastToEnd(entitlements: Entitlement[]): Entitlement | undefined {
+  return entitlements.find((held) => entitlements.every(({ expiresAt }) => expiresAt <= held.expiresAt));
 }
 
 export function tierOn(entitlements: Entitlement[], day: string): Tier {

@@ -1,0 +1,2 @@
+export const categories = ['compasses', 'survey', 'culture'] as const;
+export type Category = (typeof categories)[number];
