@@ -2,6 +2,7 @@ import { useAtom } from 'jotai';
 import { useEffect, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { UpsellSheet } from '@/src/components/membership/UpsellSheet';
+import { tierFor } from '@/src/domain/membership/tiers';
 import { upsellAtom, useGate } from '@/src/hooks/membership/useGate';
 import { useAccount } from '@/src/hooks/useServices';
 import { useOpenRoute } from '../navigation/useAppNavigation';
@@ -22,10 +23,12 @@ export function Upsell(): ReactNode {
     else void membership.refresh();
   }, [feature, allows, membership, setFeature]);
 
-  function showPlans(): void {
-    setFeature(null);
-    setTimeout(() => open('Membership'), CLOSING_MS);
-  }
+  if (!feature) return null;
 
-  return feature && <UpsellSheet feature={feature} onPlans={showPlans} onClose={() => setFeature(null)} />;
+  const showPlans = (): void => {
+    setFeature(null);
+    setTimeout(() => open('Membership', { tier: tierFor[feature] }), CLOSING_MS);
+  };
+
+  return <UpsellSheet feature={feature} onPlans={showPlans} onClose={() => setFeature(null)} />;
 }

@@ -23,9 +23,9 @@ export interface PagedQuery<Item> extends QueryStatus {
   loadMore(): void;
 }
 
-type QueryOptions = Partial<Pick<UseQueryOptions, 'gcTime'>> & {
+type QueryOptions<Data = unknown> = Partial<Pick<UseQueryOptions, 'gcTime'>> & {
   enabled?: boolean;
-  refetchInterval?: number | false;
+  refetchInterval?: number | false | ((query: { state: { data: Data | undefined } }) => number | false);
   staleTime?: number;
 };
 type PagedKey = { [Key in EndpointKey]: Reply<Key> extends Page<unknown> ? Key : never }[EndpointKey];
@@ -35,7 +35,7 @@ type ItemOf<Key extends EndpointKey> = Reply<Key> extends Page<infer Item> ? Ite
 export function useApiQuery<Key extends EndpointKey>(
   key: Key,
   sent: Sent<Key>,
-  options?: QueryOptions,
+  options?: QueryOptions<Reply<Key>>,
 ): ApiQuery<Reply<Key>> {
   const { api, queries } = useAccount();
   const query = useQuery({ ...options, queryKey: [key, sent], queryFn: () => api.call(key, sent) }, queries);

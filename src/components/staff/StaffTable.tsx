@@ -47,7 +47,7 @@ interface StaffTableProps<Item> extends StaffRows<Item> {
   query: PagedQuery<Item>;
   /** From `useSearch`, with what can be searched for. */
   search?: Search & { label: string };
-  /** Chips, above the rows. */
+  /** Chips or a line of help, above the rows. */
   filters?: ReactNode;
   /** Shown when there are no rows and nothing is searched for. */
   empty: ReactNode;
@@ -68,10 +68,14 @@ export function StaffTable<Item>({
 
   return (
     <View className="grow gap-2">
-      <View className="flex-row items-center justify-end gap-2">
-        {search && (
-          <SearchBar label={search.label} value={search.text} onChange={search.setText} className="flex-1" />
-        )}
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          {search ? (
+            <SearchBar label={search.label} value={search.text} onChange={search.setText} />
+          ) : (
+            filters
+          )}
+        </View>
         <IconButton
           icon="refresh"
           label={t('table.refresh')}
@@ -80,7 +84,7 @@ export function StaffTable<Item>({
           className="rounded-lg border border-border bg-surface"
         />
       </View>
-      {filters}
+      {search && filters}
       <RetryBanner query={query} />
       {loading && <Loading />}
       {items.length > 0 ? (

@@ -1,3 +1,4 @@
 import type { MembershipAdapters } from '.';
+import { officeBilling } from './officeBilling';
 
-export const membershipAdapters: MembershipAdapters = {};
+export const membershipAdapters: MembershipAdapters = { openBilling: officeBilling };

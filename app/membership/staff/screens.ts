@@ -1,0 +1,2 @@
+export { MemberFigure } from './MemberFigure';
+export { PlansScreen } from './PlansScreen';

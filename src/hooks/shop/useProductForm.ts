@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import type { Product, ProductFields } from '@/src/contract/shop';
+import { hasCode } from '@/src/domain/errors';
+import { useContractForm, type ContractForm } from '../useContractForm';
+import { useAccount } from '../useServices';
+import { useShopCall } from './useShopCall';
+
+/** The price is in yuan, as typed. */
+export type ProductDraft = Omit<ProductFields, 'priceCents'> & { price: number };
+
+export function useProductForm(product: Product | undefined): ContractForm<ProductDraft, ProductDraft> {
+  const { images, newId } = useAccount();
+  const call = useShopCall();
+  const [id] = useState(() => product?.id ?? newId());
+  const [stockSeen, setStockSeen] = useState(product?.stock ?? 0);
+
+  return useContractForm({
+    schema: ({ productFieldsSchema, yuanSchema }) =>
+      productFieldsSchema.omit({ priceCents: true }).extend({ price: yuanSchema }),
+    initial: product
+      ? { ...product, price: product.priceCents / 100 }
+      : { name: '', description: '', category: 'compasses', images: [], onSale: true },
+    async onValid({ price: priceCents, ...fields }) {
+      const added = fields.images.filter((image) => !product?.images.some((held) => held.id === image.id));
+      await images.upload(added);
+      try {
+        await call('PUT /staff/products/:id', { params: { id }, body: { ...fields, priceCents, stockSeen } });
+      } catch (error) {
+        // The message names the new count, so saving once more is a choice made knowing it.
+        if (hasCode(error, 'shop.stock_moved')) setStockSeen(Number(error.values.stock));
+        throw error;
+      }
+      await images.discard(added);
+    },
+  });
+}
