@@ -27,7 +27,7 @@ export function memoryFiles() {
     write: async (name, content) => void items.set(name, Buffer.from(content)),
     readBytes: async (name) => (items.has(name) ? new Uint8Array(items.get(name)) : null),
     readText: async (name) => items.get(name)?.toString() ?? null,
-    uriOf: async (name) => (items.has(name) ? `memory:${name}` : null),
+    uriOf: async (name) => (items.has(name) ? `data:;base64,${items.get(name).toString('base64')}` : null),
     list: async (folder) => under(folder).map((name) => ({ name, bytes: items.get(name).length })),
     remove: async (name) => (name.endsWith('/') ? under(name) : [name]).forEach((each) => items.delete(each)),
   };

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import type { ImageRef } from '@/src/contract/images';
 import { useTheme } from '@/src/hooks/useTheme';
 import { Icon } from '../ui/Icon';
@@ -22,7 +22,7 @@ export function AttachmentStrip({ images, onRemove, busy, disabled }: Attachment
   if (images.length === 0 && !busy) return null;
 
   return (
-    <ScrollView horizontal keyboardShouldPersistTaps="handled" className="shrink-0 grow-0">
+    <View className="flex-row flex-wrap">
       {images.map((image, index) => (
         <View key={image.id} className="pr-2.5 pt-2.5">
           <Picture
@@ -47,6 +47,6 @@ export function AttachmentStrip({ images, onRemove, busy, disabled }: Attachment
           <ActivityIndicator aria-label={t('preparing')} color={colours.primary} />
         </View>
       )}
-    </ScrollView>
+    </View>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -50,6 +51,7 @@ export function ImageViewer({
 }: ImageViewerProps): ReactNode {
   const { t } = useTranslation(['images', 'common']);
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const focused = useIsFocused();
   const [frame, setFrame] = useState<Size>();
   const [enlargedAt, setEnlargedAt] = useState<number | null>(null);
   const enlarged = enlargedAt === index;
@@ -60,10 +62,10 @@ export function ImageViewer({
     setEnlarged(false);
     onIndex(place);
   }
-  useArrowKeys((step) => turnTo(index + step));
+  useArrowKeys((step) => focused && turnTo(index + step));
 
   const image = images[index];
-  if (!image) return null;
+  if (!image || !focused) return null;
   const position = t('position', { number: index + 1, total: images.length });
 
   return (

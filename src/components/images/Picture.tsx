@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
 import type { ImageRef, ImageSize } from '@/src/contract/images';
 import { hasCode } from '@/src/domain/errors';
 import { usePicture } from '@/src/hooks/images/usePicture';
@@ -9,6 +10,7 @@ import { UploadMark } from './UploadMark';
 
 interface PictureProps {
   image: ImageRef;
+  /** A thumbnail also shows how its upload stands. A full picture keeps every pixel, for zooming. */
   size?: ImageSize;
   fit?: 'cover' | 'contain';
   /** Without one, the picture is decoration. */
@@ -19,6 +21,22 @@ interface PictureProps {
   /** Shown in place of every sign of loading, failure and upload, where there is no room for them. */
   fallback?: ReactNode;
   onLoad?(): void;
+}
+
+/** White behind the picture and no further, for the transparency that a phone's own files may have. */
+function Paper({ image: { width, height }, fit }: Pick<PictureProps, 'image' | 'fit'>): ReactNode {
+  if (fit === 'cover') return <View className="absolute inset-px bg-white" />;
+  return (
+    <Svg
+      aria-hidden
+      width="100%"
+      height="100%"
+      viewBox={`0 0 ${width} ${height}`}
+      style={StyleSheet.absoluteFill}
+    >
+      <Rect width={width} height={height} fill="white" />
+    </Svg>
+  );
 }
 
 export function Picture({
@@ -39,7 +57,11 @@ export function Picture({
 
   return (
     <View className={`overflow-hidden ${className}`} style={style}>
-      {!drawn && (fallback ?? <Placeholder state={state} worded={size === 'full'} />)}
+      {drawn ? (
+        <Paper image={image} fit={fit} />
+      ) : (
+        (fallback ?? <Placeholder state={state} worded={size === 'full'} />)
+      )}
       {!!uri && !failed && (
         <Image
           source={{ uri }}
@@ -48,8 +70,9 @@ export function Picture({
           accessibilityLabel={label}
           contentFit={fit}
           cachePolicy="memory"
+          allowDownscaling={size === 'thumb'}
           draggable={false}
-          style={[StyleSheet.absoluteFill, drawn && fit === 'cover' && { backgroundColor: 'white' }]}
+          style={StyleSheet.absoluteFill}
           onError={() => setOutcome({ uri, drawn: false })}
           onLoad={() => {
             setOutcome({ uri, drawn: true });
@@ -57,7 +80,7 @@ export function Picture({
           }}
         />
       )}
-      {!fallback && <UploadMark image={image} />}
+      {size === 'thumb' && !fallback && <UploadMark image={image} />}
     </View>
   );
 }

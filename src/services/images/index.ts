@@ -4,11 +4,10 @@ import { CodedError } from '@/src/domain/errors';
 import { formatOf, type ImageFormat } from '@/src/domain/images/formats';
 import { LONGEST_SIDE, type ImageUse } from '@/src/domain/images/limits';
 import type { AccountCore } from '../core';
-import { nowAndWhenBack } from '../presence/whenBack';
 import { openAlbum } from './album';
 import { openCache } from './cache';
 import { createChore } from './chores';
-import { reloadFailedPictures, reloadPictures } from './pictureQueries';
+import { reloadPictures } from './pictureQueries';
 import { createRowImages } from './rowImages';
 import type { Bytes, ImagesAdapters, PickedFile } from './sources';
 import { ageStrays } from './strays';
@@ -49,7 +48,6 @@ export function createImagesService(account: AccountCore, adapters: ImagesAdapte
   const uploads = createUploads(account, adapters, album);
   const rowImages = createRowImages(account, album, uploads);
   let swept = false;
-  nowAndWhenBack(account, () => reloadFailedPictures(account));
 
   async function remove(ids: string[]): Promise<void> {
     await uploads.dequeue(ids);

@@ -11,7 +11,3 @@ export function pictureKey(id: string, size: ImageSize): string[] {
 export function reloadPictures({ queries }: AccountCore, id: string): void {
   void queries.invalidateQueries({ queryKey: [PICTURE, id] });
 }
-
-export function reloadFailedPictures({ queries }: AccountCore): void {
-  void queries.invalidateQueries({ queryKey: [PICTURE], predicate: ({ state }) => state.status === 'error' });
-}

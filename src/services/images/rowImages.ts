@@ -20,6 +20,7 @@ export function createRowImages(account: AccountCore, album: Album, uploads: Upl
   const { api, closed } = account;
   let wanted = new Map<string, ImageRef>();
   let checked = new Set<string>();
+  const named = new Set<string>();
   const toFetch = new Map<string, ImageRef>();
 
   const fetchCopies = createChore(closed, async () => {
@@ -40,6 +41,14 @@ export function createRowImages(account: AccountCore, album: Album, uploads: Upl
 
   const compare = createChore(closed, async () => {
     const settled = checked;
+    // Their files stay, and are offered again should their rows come back.
+    const dropped = [...named].filter((id) => !wanted.has(id));
+    await uploads.dequeue(dropped);
+    for (const id of dropped) {
+      named.delete(id);
+      settled.delete(id);
+    }
+
     const images = [...wanted.values()].filter(({ id }) => !settled.has(id));
     const lacking = new Set(await askLacking(api, images));
     const toSend: ImageRef[] = [];
@@ -61,6 +70,7 @@ export function createRowImages(account: AccountCore, album: Album, uploads: Upl
   return {
     keep(images) {
       wanted = new Map(images.map((image) => [image.id, image]));
+      for (const { id } of images) named.add(id);
       compare();
     },
     has: (id) => wanted.has(id),

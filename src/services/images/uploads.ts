@@ -35,7 +35,6 @@ const WAITING: Upload = { phase: 'waiting' };
 /** Sending the same file again would get the same answer. */
 const REFUSALS = [
   'images.damaged',
-  'images.gone',
   'images.over_quota',
   'images.too_many_pixels',
   'images.unsupported',
@@ -101,6 +100,7 @@ export function createUploads(account: AccountCore, adapters: ImagesAdapters, al
         await dequeue([id]);
       } catch (error) {
         if (hasCode(error, ...REFUSALS)) refuse([id], error);
+        if (hasCode(error, 'images.gone')) await dequeue([id]);
         throw error;
       } finally {
         sending.delete(id);
