@@ -25,7 +25,7 @@ export function DeviceRow({ device, inUse, onConnect, onEdit }: DeviceRowProps):
       title={name}
       detail={type === 'network' && name !== address ? `${address} · ${use}` : use}
       selected={inUse}
-      onPress={onConnect}
+      onPress={inUse ? undefined : onConnect}
       actions={
         lastUsedAt && <IconButton icon="create-outline" label={t('edit', { name })} onPress={onEdit} />
       }

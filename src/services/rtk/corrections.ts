@@ -2,6 +2,7 @@ import type { NtripProfile } from '@/src/contract/rtk';
 import { CodedError, hasCode } from '@/src/domain/errors';
 import type { Epoch } from '@/src/domain/gnss/epoch';
 import { basePositionIn } from '@/src/domain/gnss/rtcm';
+import type { SecretStore } from '../storage/secretStore';
 import type { RtkContext } from './context';
 import { createAlarm, onAbort, within } from './lifetime';
 import type { Traffic } from './live';
@@ -15,9 +16,23 @@ const SUSTAINED_MS = 30_000;
 /** The stream outlasts a short drop of the receiver, so that a flickering link does not hammer the caster. */
 const UNNEEDED_AFTER_MS = 15_000;
 
-const RECOVERABLE = ['unreachable', 'timeout', 'closed', 'silent', 'busy'].map(
-  (name) => `rtk.caster_${name}`,
-);
+const RECOVERABLE = [
+  'rtk.caster_unreachable',
+  'rtk.caster_timeout',
+  'rtk.caster_closed',
+  'rtk.caster_silent',
+  'rtk.caster_busy',
+  'rtk.password_locked',
+];
+
+/** iOS refuses the read while the phone is locked. Android gives null for an entry that it can no longer decrypt. */
+async function passwordIn(passwords: SecretStore, { secretRef, username }: NtripProfile): Promise<string> {
+  const password = await passwords.get(secretRef).catch((cause: unknown) => {
+    throw new CodedError('rtk.password_locked', {}, { cause });
+  });
+  if (password === null && username) throw new CodedError('rtk.password_missing');
+  return password ?? '';
+}
 
 export interface Corrections {
   /** The caster is called once there is a position to send it, and left when positions stop. */
@@ -55,8 +70,8 @@ export function createCorrections(
     profile: NtripProfile,
     position: () => Epoch,
   ): Promise<void> {
-    const password = (await casters?.passwords.get(profile.secretRef)) ?? (profile.username ? null : '');
-    if (!casters || password === null) throw new CodedError('rtk.password_missing');
+    if (!casters) throw new CodedError('rtk.needs_phone');
+    const password = await passwordIn(casters.passwords, profile);
     const startedAt = performance.now();
     await streamCorrections(casters.openSocket, attempt, {
       login: { ...profile, password },

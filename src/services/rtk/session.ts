@@ -23,12 +23,12 @@ const MOST_RETRIES = 40;
 const TRAFFIC_EVERY_MS = 1000;
 
 const RECOVERABLE = [
-  'link_lost',
-  'receiver_silent',
-  'receiver_timeout',
-  'receiver_unreachable',
-  'bluetooth_off',
-].map((name) => `rtk.${name}`);
+  'rtk.link_lost',
+  'rtk.receiver_silent',
+  'rtk.receiver_timeout',
+  'rtk.receiver_unreachable',
+  'rtk.bluetooth_off',
+];
 
 export interface ReceiverSession {
   reconnect(): void;
