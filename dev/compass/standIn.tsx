@@ -1,6 +1,13 @@
 import type { Adapters } from '@/src/services/features';
 import type { StandIn } from '../standIn';
+import { SensorControls } from './SensorControls';
+import { simulateSensors } from './simulatedSensors';
 
-export function compassStandIn(_real: Adapters): StandIn {
-  return { adapters: {} };
+export function compassStandIn({ compass }: Adapters): StandIn {
+  const sensors = simulateSensors(compass.sensors);
+  return {
+    adapters: { compass: { ...compass, sensors } },
+    Controls: () => <SensorControls sensors={sensors} />,
+    handles: { sensors },
+  };
 }

@@ -3,14 +3,18 @@ import { toAscii } from '../text/numbers';
 const SEXAGESIMAL =
   /^(\d{1,3})[°度]([0-5]?\d(?:[.,]\d+)?)['′’分](?:([0-5]?\d(?:[.,]\d+)?)(?:["”秒]|′′|''))?$/;
 
-const sides = {
-  eastWest: { positive: /east|e|[东東][偏经經]?|偏[东東]/i, negative: /west|w|西[偏经經]?|偏西/i },
-  northSouth: { positive: /north|n|北[纬緯]?/i, negative: /south|s|南[纬緯]?/i },
-};
+const atAnEnd = ({ source }: RegExp): RegExp => new RegExp(`^(${source})|(${source})$`, 'i');
+const EAST = atAnEnd(/east|e|偏?[东東][偏经經]?/);
+const WEST = atAnEnd(/west|w|偏?西[偏经經]?/);
+const NORTH = atAnEnd(/north|n|北[纬緯]?/);
+const SOUTH = atAnEnd(/south|s|南[纬緯]?/);
+
+/** Keyboards offer two look-alikes of the degree sign. */
+const tidied = (typed: string): string => toAscii(typed.replace(/[º˚]/g, '°'));
 
 /** Rewrites `12.6°` or `12°36′` as a plain number. Anything else is left for the number field to refuse. */
 export function plainDegrees(typed: string): string {
-  const text = toAscii(typed.replace(/[º˚]/g, '°'));
+  const text = tidied(typed);
   const sign = /^[+-]?/.exec(text)?.[0] ?? '';
   const parts = SEXAGESIMAL.exec(text.slice(sign.length).replace(/\s/g, ''));
   if (!parts) return text.replace(/[°度]$/, '').trim();
@@ -20,22 +24,20 @@ export function plainDegrees(typed: string): string {
   return sign + (degrees + minutes / 60 + seconds / 3600).toFixed(8);
 }
 
-function plainSigned(typed: string, { positive, negative }: { positive: RegExp; negative: RegExp }): string {
-  const text = toAscii(typed);
-  const side = positive.exec(text) ?? negative.exec(text);
-  if (!side) return plainDegrees(text);
-  const isAtAnEnd = side.index === 0 || side.index + side[0].length === text.length;
-  // A sign as well as a side comes out as two signs, which is no number: `−7°W` could mean either way.
-  const sign = positive.test(side[0]) ? '+' : '-';
-  return isAtAnEnd ? sign + plainDegrees(text.replace(side[0], '')) : text;
+/** A sign as well as a side comes out as two signs, which is no number: `−7°W` could mean either way. */
+function plainSigned(typed: string, positive: RegExp, negative: RegExp): string {
+  const text = tidied(typed);
+  if (positive.test(text)) return `+${plainDegrees(text.replace(positive, ''))}`;
+  if (negative.test(text)) return `-${plainDegrees(text.replace(negative, ''))}`;
+  return plainDegrees(text);
 }
 
 /** For a declination or a longitude: `7°W`, `西偏7度` and `-7` are the same. */
 export function plainEastPositive(typed: string): string {
-  return plainSigned(typed, sides.eastWest);
+  return plainSigned(typed, EAST, WEST);
 }
 
 /** For a latitude: `33.9 S` and `-33.9` are the same. */
 export function plainNorthPositive(typed: string): string {
-  return plainSigned(typed, sides.northSouth);
+  return plainSigned(typed, NORTH, SOUTH);
 }

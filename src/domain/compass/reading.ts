@@ -1,5 +1,6 @@
-import type { Bearing } from '@/src/contract/common';
+import type { Bearing, North } from '@/src/contract/common';
 import type { RecordedFacing, Stance } from '@/src/contract/compass';
+import type { Facing } from '@/src/contract/projects';
 import type { Fields } from '@/src/contract/rows';
 import { inNorth, reversed } from '../bearings/bearing';
 import { directionOf } from '../bearings/direction';
@@ -8,7 +9,7 @@ import { directionOf } from '../bearings/direction';
 export type Observation = Omit<Fields<'reading'>, 'buildingId'>;
 
 /** Turns a heading into the facing, and a facing back into the heading. */
-export function throughStance(bearing: Bearing, stance: Stance): Bearing {
+function throughStance(bearing: Bearing, stance: Stance): Bearing {
   return stance === 'lookingAt' ? reversed(bearing) : bearing;
 }
 
@@ -29,6 +30,11 @@ export function recordedFacing(facing: Bearing, stance: Stance): RecordedFacing 
   };
 }
 
+/** The facing that a heading gives, from `north` if the declination allows. */
+export function facingFrom(heading: Bearing, north: North, stance: Stance): RecordedFacing {
+  return recordedFacing(throughStance(inNorth(heading, north) ?? heading, stance), stance);
+}
+
 /** A facing that was read from another instrument. */
 export function typedObservation(facing: Bearing, takenAt: string): Observation {
   return {
@@ -40,5 +46,19 @@ export function typedObservation(facing: Bearing, takenAt: string): Observation 
     note: '',
     place: null,
     image: null,
+  };
+}
+
+/** A reading as its building's facing. A spread is not an uncertainty, so none is claimed. */
+export function buildingFacingOf({
+  facing: { degrees, north, declinationDeg },
+  source,
+}: Observation): Facing {
+  return {
+    degrees,
+    north,
+    declinationDeg,
+    source: source === 'typed' ? 'typed' : 'compass',
+    uncertaintyDeg: null,
   };
 }

@@ -1,11 +1,5 @@
-import type { Place } from '@/src/contract/common';
+import type { KnownPlace } from '@/src/domain/compass/places';
 import type { Slot } from '../storage/savedValues';
-
-export interface KnownPlace extends Place {
-  source: 'receiver' | 'phone' | 'project' | 'typed';
-  /** When it was found or chosen. */
-  at: string;
-}
 
 /** The user's own declination, east positive. Null leaves it to the model. */
 export const typedDeclinationSlot: Slot<number | null> = { key: 'bearings.declination', initial: null };

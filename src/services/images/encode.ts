@@ -1,5 +1,5 @@
 import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
 import { capped } from '@/src/domain/images/sizes';
 import { ENCODING_QUALITY, type EncodedImage, type PickedFile } from './sources';
 
@@ -13,7 +13,8 @@ function formatFor({ uri, mimeType }: PickedFile): SaveFormat {
   return MAY_BE_TRANSPARENT.test(mimeType ?? uri) ? SaveFormat.WEBP : SaveFormat.JPEG;
 }
 
-export async function encode(source: PickedFile, longestSide: number): Promise<EncodedImage> {
+/** A copy in the cache whose pixels are upright, with no orientation tag. */
+export async function uprightCopy(source: PickedFile, longestSide: number): Promise<ImageResult> {
   const context = ImageManipulator.manipulate(source.uri);
   // A decoded photo takes tens of megabytes, too many to leave to the garbage collector.
   const held: { release(): void }[] = [context];
@@ -22,12 +23,16 @@ export async function encode(source: PickedFile, longestSide: number): Promise<E
     held.push(upright);
     const resized = await context.resize(capped(upright, longestSide)).renderAsync();
     held.push(resized);
-    const saved = await resized.saveAsync({ format: formatFor(source), compress: ENCODING_QUALITY });
-    const file = new File(saved.uri);
-    const bytes = await file.bytes();
-    file.delete();
-    return { bytes, width: saved.width, height: saved.height };
+    return await resized.saveAsync({ format: formatFor(source), compress: ENCODING_QUALITY });
   } finally {
     held.forEach((object) => object.release());
   }
+}
+
+export async function encode(source: PickedFile, longestSide: number): Promise<EncodedImage> {
+  const { uri, width, height } = await uprightCopy(source, longestSide);
+  const file = new File(uri);
+  const bytes = await file.bytes();
+  file.delete();
+  return { bytes, width, height };
 }

@@ -1,0 +1,33 @@
+import type { Place } from '@/src/contract/common';
+import { surfaceDistance } from '../geodesy/lines';
+import type { Rows } from '../sync/rowIndex';
+import { formatDay } from '../text/dates';
+
+/** Declination changes by about a hundredth of a degree over this distance. */
+const SAME_PLACE_M = 1000;
+
+export interface KnownPlace extends Place {
+  source: 'receiver' | 'phone' | 'project' | 'typed';
+  /** Whether the user asked for it, or the app came across it. */
+  chosen: boolean;
+  at: string;
+}
+
+/** Whether a place that the app came across replaces the known one. The user's choice holds for its day. */
+export function supersedes(found: KnownPlace, known: KnownPlace | null): boolean {
+  if (!known || formatDay(known.at) !== formatDay(found.at)) return true;
+  if (known.chosen && (known.source === 'project' || known.source === 'typed')) return false;
+  return surfaceDistance(known, found) > SAME_PLACE_M;
+}
+
+/** Where a project is: its survey origin, or else a pin on one of its buildings. */
+export function placeOfProject(rows: Rows, projectId: string | undefined): Place | null {
+  const project = rows.get('project', projectId);
+  if (!project) return null;
+  return project.origin ?? rows.list('building', project.id).find(({ pin }) => pin)?.pin ?? null;
+}
+
+/** To about ten metres, which is all that a rough position is worth. */
+export function formatPlace({ lat, lon }: Place): string {
+  return `${Math.abs(lat).toFixed(4)}°${lat < 0 ? 'S' : 'N'} ${Math.abs(lon).toFixed(4)}°${lon < 0 ? 'W' : 'E'}`;
+}
