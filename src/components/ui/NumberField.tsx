@@ -11,6 +11,8 @@ export interface NumberFieldProps
   onChange(value: number | null, blank: boolean): void;
   /** Rewrites a field's own notation, such as `7°W`, as a plain number. */
   prepare?(typed: string): string;
+  /** Fixed decimals for a value that the user did not type. */
+  decimals?: number;
 }
 
 /** iOS's number pads have no minus sign. */
@@ -28,14 +30,16 @@ export function NumberField({
   max,
   whole,
   prepare = String,
+  decimals,
   error,
   ...field
 }: NumberFieldProps): ReactNode {
   const { t } = useTranslation();
-  const [draft, setDraft] = useState({ text: String(value ?? ''), told: value, seen: value });
+  const given = (decimals === undefined ? value?.toString() : value?.toFixed(decimals)) ?? '';
+  const [draft, setDraft] = useState({ text: given, told: value, seen: value });
   if (value !== draft.seen) {
     // A value that the user did not just type replaces the text.
-    setDraft({ text: value === draft.told ? draft.text : String(value ?? ''), told: value, seen: value });
+    setDraft({ text: value === draft.told ? draft.text : given, told: value, seen: value });
   }
 
   const read = (text: string): ReturnType<typeof readNumber> =>

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import type { Place } from '@/src/contract/common';
-import { modelFieldAt, type ModelField } from '@/src/domain/bearings/declination';
+import { doubtAbout, modelFieldAt, type ModelField } from '@/src/domain/bearings/declination';
 import { knownPlaceSlot, typedDeclinationSlot } from '@/src/services/bearings/slots';
 import { useSaved } from '../useSaved';
 
@@ -9,6 +9,8 @@ export interface Declination {
   degrees: number | null;
   typedDeg: number | null;
   model: (ModelField & { date: Date }) | null;
+  /** Why the user's entry looks wrong, if it does. */
+  doubt: ReturnType<typeof doubtAbout>;
   /** Null returns to the model. */
   setTyped(degrees: number | null): void;
 }
@@ -23,5 +25,6 @@ export function useDeclination(site?: Place | null): Declination {
     () => (lat === undefined || lon === undefined ? null : { ...modelFieldAt({ lat, lon }, date), date }),
     [lat, lon, date],
   );
-  return { degrees: typedDeg ?? model?.declinationDeg ?? null, typedDeg, model, setTyped };
+  const doubt = typedDeg === null || !model ? null : doubtAbout(typedDeg, model.declinationDeg);
+  return { degrees: typedDeg ?? model?.declinationDeg ?? null, typedDeg, model, doubt, setTyped };
 }

@@ -6,7 +6,7 @@ import { headingOf } from '@/src/domain/compass/heading';
 import { cross, dot, plus, scaled } from '@/src/domain/compass/vectors';
 import { toDegrees, toRadians } from '@/src/domain/geodesy/angles';
 import { createCompassService } from '.';
-import { deviceSensors as phoneSensors , deviceSensors as browserSensors } from './deviceSensors';
+import { deviceSensors as phoneSensors, deviceSensors as browserSensors } from './deviceSensors';
 
 const phone = vi.hoisted(() => {
   const sensor = () => ({

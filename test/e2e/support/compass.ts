@@ -1,0 +1,25 @@
+import { button, figure } from './app';
+
+export const setSensors = (page, settings) =>
+  page.evaluate((settings) => globalThis.ziwuSimulator.sensors.set(settings), settings);
+
+/** The large number with its north. */
+export const headline = (page) => figure(page, 'Reading');
+
+/** The turning part of the topmost screen's dial. */
+export const dial = (page) => page.getByTestId('dial').last();
+
+/** From Home. */
+export async function openCompass(page, settings = {}) {
+  await setSensors(page, settings);
+  await button(page, /^Compass/).click();
+  await headline(page).waitFor();
+}
+
+/** Needs a membership. It leaves the sheet of rings open. */
+export async function showEveryRing(page) {
+  await button(page, 'Rings').click();
+  for (const name of ['Human plate', 'Heaven plate', '60 dragons', '72 dragons', '64 hexagrams']) {
+    await page.getByRole('switch', { name }).click();
+  }
+}
