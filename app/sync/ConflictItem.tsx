@@ -8,17 +8,19 @@ import { formatMetres } from '@/src/domain/survey/units';
 import { dismissing, holdsPoints, keepingBoth, originShiftM, restoring } from '@/src/domain/sync/conflicts';
 import type { Intent } from '@/src/domain/sync/edits';
 import type { Conflict } from '@/src/domain/sync/standing';
-import { useRowWords } from '@/src/hooks/sync/useRowWords';
+import { useRowName } from '@/src/hooks/projects/useRowName';
 import { useAction } from '@/src/hooks/useAction';
 import { useAccount } from '@/src/hooks/useServices';
 import { useToast } from '@/src/hooks/useToast';
+import { useOpenRow } from './useOpenRow';
 
 export function ConflictItem({ conflict }: { conflict: Conflict }): ReactNode {
   const { t } = useTranslation('sync');
   const { store, newId } = useAccount();
-  const { nameOf } = useRowWords();
+  const nameOf = useRowName();
   const toast = useToast();
   const { note, row } = conflict;
+  const openRow = useOpenRow(row);
   const copySuffix = t('conflict.copy_suffix');
 
   const resolve = useAction(async (intents: Intent[], done?: string) => {
@@ -33,7 +35,12 @@ export function ConflictItem({ conflict }: { conflict: Conflict }): ReactNode {
     const text = t(`conflict.${note.cause}`, { distance: formatMetres(originShiftM(conflict)) });
     return (
       <ReviewCard tone="warning" row={row} at={note.createdAt} text={text}>
-        <Wrap>{choice(t('conflict.understood'), () => dismissing(conflict))}</Wrap>
+        <Wrap>
+          {openRow && (
+            <Button variant="secondary" label={t('conflict.open')} onPress={openRow} className="grow" />
+          )}
+          {choice(t('conflict.understood'), () => dismissing(conflict))}
+        </Wrap>
       </ReviewCard>
     );
   }

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { afterEach, expect, test, vi } from 'vitest';
 import { tangentPlaneAt } from '@/src/domain/geodesy/enu';
-import { aBuilding } from '@/test/support/rows';
+import { settleRecord } from '@/src/domain/survey/results';
+import { aBuilding, aProject } from '@/test/support/rows';
 import { aRecord, ORIGIN, somePoints } from '@/test/support/survey';
 import { serveSites, syncAll } from './support';
 
@@ -119,4 +120,24 @@ test('a rename that only recomputes the results displaces no points', async () =
   await syncAll(phone, tablet);
   expect(tablet.rows.get('record', id)).toMatchObject({ name: 'Terrace', areaM2: expect.closeTo(50) });
   expect(tablet.notes()).toEqual([]);
+});
+
+test('a move to another project and an edit of the points both stay, with no note', async () => {
+  for (const moveFirst of [true, false]) {
+    const { phone, tablet, buildingId } = await site();
+    const origin = tangentPlaneAt(ORIGIN).toPosition({ e: -100, n: 0, u: 0 });
+    const projectId = await phone.create('project', aProject({ origin }));
+    const shedId = await phone.create('building', aBuilding({ projectId }));
+    const record = aRecord({ buildingId });
+    const id = await phone.create('record', record);
+    await syncAll(phone, tablet);
+
+    await phone.update('record', id, settleRecord({ ...record, buildingId: shedId }, origin));
+    await tablet.update('record', id, { points: record.points.slice(1) });
+    await (moveFirst ? syncAll(phone, tablet) : syncAll(tablet, phone));
+    expect(tablet.rows.list('record', shedId)[0].points.map(({ e }) => Math.round(e))).toEqual([
+      110, 110, 100,
+    ]);
+    expect(tablet.notes()).toEqual([]);
+  }
 });

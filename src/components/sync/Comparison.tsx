@@ -17,7 +17,7 @@ function FieldValue({ row, name }: { row: RowState; name: string }): ReactNode {
   const { labelOf, valueOf } = useFieldWords();
   const [image] = name === 'image' ? imagesOf(row) : [];
   return (
-    <View className="gap-1">
+    <View className="items-start gap-1">
       <Text variant="caption" ink="secondary">
         {labelOf(name)}
       </Text>
@@ -30,7 +30,7 @@ function FieldValue({ row, name }: { row: RowState; name: string }): ReactNode {
       {image ? (
         <Picture image={image} className="h-24 w-24 rounded-lg" />
       ) : (
-        <Text variant="small" weight="medium" selectable>
+        <Text variant="small" weight="medium" selectable className="max-w-full">
           {valueOf(row, name)}
         </Text>
       )}

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { RowState } from '@/src/domain/sync/edits';
 import { formatMinute } from '@/src/domain/text/dates';
-import { useRowWords } from '@/src/hooks/sync/useRowWords';
+import { useRowName } from '@/src/hooks/projects/useRowName';
+import { useRowPlace } from '@/src/hooks/sync/useRowPlace';
 import { IconDisc } from '../ui/Icon';
 import { Panel } from '../ui/Panel';
 import { Text } from '../ui/Text';
@@ -20,15 +21,16 @@ interface ReviewCardProps {
 
 /** Something about one row that waits for the user's decision. */
 export function ReviewCard({ tone, row, at, text, children }: ReviewCardProps): ReactNode {
-  const { nameOf, placeOf } = useRowWords();
+  const name = useRowName()(row);
+  const place = useRowPlace(row);
   return (
-    <Panel role="group" aria-label={nameOf(row)} className="gap-3 p-3">
+    <Panel role="group" aria-label={name} className="gap-3 p-3">
       <View className="flex-row items-center gap-3">
         <IconDisc name={kindIcons[row.kind]} tone={tone} />
         <View className="flex-1 gap-0.5">
-          <Text weight="semibold">{nameOf(row)}</Text>
+          <Text weight="semibold">{name}</Text>
           <Text variant="small" ink="secondary">
-            {placeOf(row)}
+            {place}
           </Text>
           <Text variant="caption" ink="secondary">
             {formatMinute(at)}

@@ -4,7 +4,7 @@ import type { IconName } from '../ui/Icon';
 export const kindIcons: Record<RowKind, IconName> = {
   project: 'folder',
   building: 'home',
-  record: 'analytics',
+  record: 'locate',
   reading: 'compass',
   photo: 'image',
   overlay: 'layers',

@@ -53,18 +53,20 @@ export function settle(edit: Edit, ground: Ground): Outcome {
     if (row) changed.set(row.id, row);
   }
 
-  /** Undefined when the schema rejects the fields. */
+  /**
+   * Fields as they are compared: with results that rest on no project's origin, since each device may
+   * have known another. Undefined when the schema rejects them.
+   */
   function normalised(row: RowState, given: FieldValues): FieldValues | undefined {
     const fields = ground.schemas[row.kind].safeParse({ ...row.fields, ...given }).data;
-    return fields && withDerived({ ...row, fields }, find);
+    return fields && withDerived({ ...row, fields }, () => undefined);
   }
 
-  /** Values are compared as this server derives them, since the author's may rest on an origin that lost. */
   function overwrite(change: Write, current: RowState): void {
     const names = Object.keys(change.fields);
     const given = accepted(change, normalised(current, change.fields));
     const seen = (change.op === 'update' && normalised(current, pick(change.before, names))) || {};
-    const held = current.fields;
+    const held = normalised(current, {}) ?? current.fields;
     const meant = names.filter((name) => !dequal(given[name], seen[name]));
     const clashing = meant.filter(
       (name) => !isBlank(held[name]) && !dequal(held[name], given[name]) && !dequal(held[name], seen[name]),
@@ -72,7 +74,7 @@ export function settle(edit: Edit, ground: Ground): Outcome {
     const displaced = clashing.filter((name) => change.kind !== 'project' || name !== 'origin');
     if (displaced.length < clashing.length) note('origin', change.id, { origin: given.origin });
     if (displaced.length > 0)
-      note(ground.offered ? 'recovered' : 'overwritten', change.id, pick(held, displaced));
+      note(ground.offered ? 'recovered' : 'overwritten', change.id, pick(current.fields, displaced));
     apply({ ...change, fields: pick(given, meant) }, edit.at);
   }
 

@@ -8,8 +8,8 @@ import type { RowState } from '@/src/domain/sync/edits';
 import { parentLinks } from '@/src/domain/sync/kinds';
 import { formatNumber } from '@/src/domain/text/numbers';
 import { useBearingText } from '../bearings/useBearingText';
+import { useRowName } from '../projects/useRowName';
 import { useRows } from '../useRows';
-import { useRowWords } from './useRowWords';
 
 export interface FieldWords {
   labelOf(name: string): string;
@@ -25,7 +25,7 @@ const listOf = (texts: string[]): string =>
 export function useFieldWords(): FieldWords {
   const { t } = useTranslation(['sync', 'common', 'projects']);
   const { summary } = useBearingText();
-  const { nameOf } = useRowWords();
+  const nameOf = useRowName();
   const rows = useRows();
 
   function pointLines(points: SurveyPoint[]): string[] {
@@ -46,7 +46,7 @@ export function useFieldWords(): FieldWords {
     if (typeof value === 'number') return formatNumber(value, Number.isInteger(value) ? 0 : 2);
     if (typeof value === 'boolean') return t(value ? 'value.yes' : 'value.no');
     if (typeof value !== 'object') return String(value);
-    if ('degrees' in value && 'north' in value) return summary(value as Bearing);
+    if ('degrees' in value && 'north' in value) return summary(value as Bearing).replace(' · ', '\n');
     if (!('lat' in value)) return listOf(Object.values(value).map(textOf));
     const { lat, lon } = value as Place;
     return `${formatNumber(lat, 6)}°, ${formatNumber(lon, 6)}°`;

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import type { RowState } from '@/src/domain/sync/edits';
 import type { Refused } from '@/src/domain/sync/queue';
 import { exportEdits, retryEdit } from '@/src/services/sync/refused';
+import { useRowName } from '../projects/useRowName';
 import { useAction, type Action } from '../useAction';
 import { useConfirm } from '../useConfirm';
 import { useAccount } from '../useServices';
-import { useRowWords } from './useRowWords';
 
 export function useRefusedEdit(
   { edit, waiting }: Refused,
@@ -14,7 +14,7 @@ export function useRefusedEdit(
   const { t } = useTranslation(['sync', 'common']);
   const account = useAccount();
   const confirm = useConfirm();
-  const name = useRowWords().nameOf(subject);
+  const name = useRowName()(subject);
 
   return {
     retry: useAction(() => retryEdit(account, edit.id)),
