@@ -26,7 +26,7 @@ function TitleLeaf({ book }: { book: ShelfBook }): ReactNode {
   return (
     <View className="flex-row flex-wrap gap-4 pb-2">
       <Cover title={book.title} width={84} />
-      <View className="min-w-[9rem] flex-1 justify-center gap-1">
+      <View className="min-w-[7.5rem] flex-1 justify-center gap-1">
         <View className="flex-row items-center">
           <Text role="heading" variant="page" className="flex-1" style={{ fontFamily: bookFace }}>
             {book.title}

@@ -56,7 +56,7 @@ export function LibraryHall({ catalogue }: { catalogue: Catalogue }): ReactNode 
             <BookRow
               key={book.id}
               book={book}
-              detail={[juan, percentOf(offset, book)].filter(Boolean).join(' · ')}
+              detail={[juan !== book.title && juan, percentOf(offset, book)].filter(Boolean).join(' · ')}
               onPress={() => openReader(book.id)}
             />
           ))}

@@ -27,7 +27,7 @@ interface ReaderProps {
 export function Reader({ book, notes, opening }: ReaderProps): ReactNode {
   const { t } = useTranslation('classics');
   const reader = useReader(book, notes, opening, hitOf(opening));
-  const { place, selecting, marking, trail } = reader;
+  const { place, marking, trail } = reader;
   const [sheet, setSheet] = useState<ReaderSheet>();
   const closeSheet = (): void => setSheet(undefined);
   const top = place.top();
@@ -53,7 +53,7 @@ export function Reader({ book, notes, opening }: ReaderProps): ReactNode {
           <RetryBanner query={place.stretch} />
         </View>
       )}
-      <Page place={place} marks={reader.marks} selecting={selecting} onTap={reader.tap} colophon={colophon} />
+      <Page reader={reader} colophon={colophon} />
       <RunningLine book={book} reader={reader} />
       <ReaderDock reader={reader} onOpen={setSheet} />
       <BookSheets
@@ -66,7 +66,7 @@ export function Reader({ book, notes, opening }: ReaderProps): ReactNode {
       />
       {sheet === 'type' && (
         <TypeSheet
-          sample={passagesIn(place.stretch.passages, { start: top, end: top + SAMPLE_LENGTH })}
+          passages={passagesIn(place.stretch.passages, { start: top, end: top + SAMPLE_LENGTH })}
           onClose={closeSheet}
         />
       )}

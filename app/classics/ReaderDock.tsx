@@ -30,7 +30,7 @@ function SelectionTip(): ReactNode {
   const hasNotes = useRows().list('annotation').length > 0;
   if (seen || hasNotes) return null;
   return (
-    <View className="mx-2 mb-2 flex-row items-center rounded-xl bg-tint px-1 pl-3">
+    <View className="mx-2 mb-2 sm:mx-4 flex-row items-center rounded-xl bg-tint px-1 pl-3">
       <Text variant="caption" className="flex-1 py-1">
         {t('select.tip')}
       </Text>
@@ -39,7 +39,8 @@ function SelectionTip(): ReactNode {
   );
 }
 
-function CurrentBar({
+/** One bar at a time: for whatever was begun last. */
+export function ReaderDock({
   reader: { place, selecting, marking, trail, player },
   onOpen,
 }: ReaderDockProps): ReactNode {
@@ -65,22 +66,15 @@ function CurrentBar({
   if (player.narration) return <PlayerBar player={player} narration={player.narration} />;
   if (trail.hit) return <HitBar hit={trail.hit} onStep={trail.step} onClose={trail.follow} />;
   return (
-    <Dock label={t('book.tools')}>
-      <DockButton icon="list" label={t('book.contents')} onPress={() => onOpen('contents')} />
-      <DockButton icon="search" label={t('search.title')} onPress={() => onOpen('search')} />
-      <DockButton icon="create" label={t('notes.title')} onPress={() => onOpen('notes')} />
-      <DockButton icon="text" label={t('type.title')} onPress={() => onOpen('type')} />
-      <DockButton icon="headset" label={t('player.title')} onPress={() => player.play(place.top())} />
-    </Dock>
-  );
-}
-
-/** One bar at a time, all of one height, so that the text stays still. */
-export function ReaderDock(props: ReaderDockProps): ReactNode {
-  return (
     <>
       <SelectionTip />
-      <CurrentBar {...props} />
+      <Dock label={t('book.tools')}>
+        <DockButton icon="list" label={t('book.contents')} onPress={() => onOpen('contents')} />
+        <DockButton icon="search" label={t('search.title')} onPress={() => onOpen('search')} />
+        <DockButton icon="create" label={t('notes.title')} onPress={() => onOpen('notes')} />
+        <DockButton icon="text" label={t('type.title')} onPress={() => onOpen('type')} />
+        <DockButton icon="headset" label={t('player.title')} onPress={() => player.play(place.top())} />
+      </Dock>
     </>
   );
 }

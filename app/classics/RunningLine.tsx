@@ -21,7 +21,7 @@ export function RunningLine({
   const citing = useCitation();
   const offset = useAtomValue(place.topAtom);
   const locus = locusAt(place.stretch.passages, offset);
-  useKeepPlace(book.id, offset, locus.juan);
+  useKeepPlace(book.id, place.stretch.passages.length > 0 ? { offset, juan: locus.juan } : null);
   return (
     <View className="flex-row gap-3 px-5 py-1.5">
       <Text variant="caption" ink="secondary" numberOfLines={1} className="flex-1">

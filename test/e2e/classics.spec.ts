@@ -32,9 +32,9 @@ test.describe('the classics', { tag: '@classics' }, () => {
   }) => {
     await signIn(page);
     await button(page, 'Classics').click();
-    await searchLibrary(page, '積善之家必有餘慶');
+    await searchLibrary(page, '必有餘慶積不善之家');
     await button(figure(page, '文言'), /积善之家/).click();
-    await expectMarked(page, 'hit', '积善之家，必有余庆');
+    await expectMarked(page, 'hit', '必有余庆，积不善之家');
   });
 
   test('hits deep in a long book are stepped through and cited, and the place is kept', async ({
@@ -47,14 +47,14 @@ test.describe('the classics', { tag: '@classics' }, () => {
     await searchLibrary(page, '葬者，乘生气也。');
     await expect(figure(page, '長編')).toContainText('2 hits');
     await button(page, /卷二十 · /).click();
-    await expectMarked(page, 'hit', '𦵏者乗生炁也');
+    await expectMarked(page, 'hit', '葬者乗生炁也');
 
     await button(page, 'Next hit').click();
     await expect(shown(page, '2 of 2')).toBeVisible();
     await expect(shown(page, /^卷二十二 · leaf/)).toBeVisible();
-    await expectMarked(page, 'hit', '𦵏者乗生炁也');
+    await expectMarked(page, 'hit', '葬者乗生炁也');
 
-    await selectByMouse(page, '𦵏者乗生炁');
+    await selectByMouse(page, '葬者乗生炁');
     await button(page, 'Copy').click();
     await expect
       .poll(() => page.evaluate(() => navigator.clipboard.readText()))
@@ -63,7 +63,7 @@ test.describe('the classics', { tag: '@classics' }, () => {
     await button(page, 'Back').click();
     await button(page, 'Clear').click();
     await button(page, /^長編 卷二十二/).click();
-    await expect.poll(() => textInView(page)).toContain('𦵏者乗生炁也');
+    await expect.poll(() => textInView(page)).toContain('葬者乗生炁也');
   });
 
   test('scrolling back from a juan runs on into the one before, with no jump', async ({ page }) => {
@@ -75,8 +75,8 @@ test.describe('the classics', { tag: '@classics' }, () => {
 
     let answer;
     await page.route('**/passages?*', (route) => (answer = () => route.continue()), { times: 1 });
-    await readerPage(page).hover();
-    await expect.poll(() => page.mouse.wheel(0, -600).then(() => answer), { intervals: [100] }).toBeTruthy();
+    const scrollBack = () => readerPage(page).evaluate((list) => (list.scrollTop -= 600));
+    await expect.poll(() => answer ?? scrollBack().then(() => false), { intervals: [100] }).toBeTruthy();
     const before = await textInView(page);
     const height = () => readerPage(page).evaluate((list) => list.scrollHeight);
     const shorter = await height();
@@ -96,7 +96,7 @@ test.describe('the classics', { tag: '@classics' }, () => {
     await field(page, 'Your note').fill('Compare 坤');
     await button(page, 'Save').click();
     await expectMarked(page, 'note', '万国咸宁。《象》曰：天行健');
-    await Promise.all([page.waitForResponse('**/api/sync/edits'), goOnline(page)]);
+    await Promise.all([page.waitForResponse('**/api/sync/push'), goOnline(page)]);
 
     const other = await newDevice();
     await signIn(other, phone);
@@ -113,7 +113,7 @@ test.describe('the classics', { tag: '@classics' }, () => {
     await expect(button(other, /Compare 地势坤/)).toBeVisible();
     await button(other, 'Edit note').click();
     await button(other, 'Delete').click();
-    await button(other.getByRole('dialog', { name: 'Delete this note?' }), 'Delete').click();
+    await button(other.getByLabel('Delete this note?'), 'Delete').click();
     await expect(shown(other, 'No notes yet')).toBeVisible();
   });
 
@@ -164,7 +164,7 @@ test.describe('the classics', { tag: '@classics' }, () => {
     await searchLibrary(page, '葬者乘生气');
     await expect(shown(page, '2 hits · Only downloaded books were searched')).toBeVisible();
     await button(page, /卷二十二/).click();
-    await expectMarked(page, 'hit', '𦵏者乗生炁');
+    await expectMarked(page, 'hit', '葬者乗生炁');
     await button(page, 'End the search').click();
     await button(page, 'Listen').click();
     await expect(shown(page, /no Chinese voice/)).toBeVisible();

@@ -65,6 +65,6 @@ export function readProse(name: string, files: SourceFile[]): Manuscript {
       licence: matter.licence ?? matter.license,
       memberOnly: matter['members-only'],
     },
-    juans: documents.flatMap((each) => juansOf(each.paragraphs, documents.length > 1 ? each.name : title)),
+    juans: documents.flatMap((each) => juansOf(each.paragraphs, documents.length > 1 ? each.name : '')),
   };
 }

@@ -8,6 +8,7 @@ const FILE_MEGABYTES = 30;
 const FOLDER_DEPTH = 4;
 const TEXT_FILE = /\.(txt|md|markdown)$/i;
 const KANRIPO_FILE = /^KR\w+_\d+\.txt$/i;
+const INVISIBLE = /[^\P{Cc}\t]|[\u200b\ufeff]/gu;
 const NO_PART_OF_A_BOOK = /^(\.|__MACOSX$|(readme|licen[cs]e)\b)/i;
 
 /** The files of one book. */
@@ -48,24 +49,29 @@ export async function findSources(target: string, depth = 0): Promise<Findings> 
 
 function decode(name: string, bytes: Uint8Array, decoder: TextDecoder): string {
   try {
-    const text = decoder.decode(bytes);
-    if (text.includes('\0')) throw new Error('It holds NUL');
-    return text;
+    return decoder.decode(bytes);
   } catch (cause) {
     const advice = 'State its encoding, such as --encoding gb18030, big5 or utf-16le.';
     throw new Error(`${name} is not ${decoder.encoding.toUpperCase()} text. ${advice}`, { cause });
   }
 }
 
+function tidy(text: string): string {
+  return text
+    .normalize('NFC')
+    .split(/\r\n?|[\n\f\u2028\u2029]/)
+    .map((line) => line.replace(INVISIBLE, '').replaceAll('\u00a0', ' ').trimEnd())
+    .join('\n');
+}
+
 async function readText(file: string, decoder: TextDecoder): Promise<SourceFile> {
   const name = path.basename(file);
   if ((await stat(file)).size > FILE_MEGABYTES * 1e6)
     throw new Error(`${name} is over ${FILE_MEGABYTES} MB.`);
-  const text = decode(name, await readFile(file), decoder)
-    .normalize('NFC')
-    .replace(/\r\n?|[\f\u2028\u2029]/g, '\n')
-    .replace(/[^\P{Cc}\n\t]|[\u200b\ufeff]/gu, '');
-  return { name, text };
+  const text = decode(name, await readFile(file), decoder);
+  if (text.includes('\0'))
+    throw new Error(`${name} holds NUL bytes. It is damaged, or needs --encoding utf-16le.`);
+  return { name, text: tidy(text) };
 }
 
 export async function readSource(source: Source, encoding: string): Promise<Manuscript> {

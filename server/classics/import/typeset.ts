@@ -52,7 +52,7 @@ export function typeset(juans: Juan[]): BookText {
   const book: BookText = { passages: [], chapters: [], length: 0 };
   for (const { title, paragraphs } of juans.filter((each) => each.paragraphs.length > 0)) {
     const [juan, opening] = [asName(title), book.length];
-    if (juan) book.chapters.push({ title: juan, start: opening, isJuan: true });
+    book.chapters.push({ title: juan, start: opening, isJuan: true });
     for (const { kind, runs } of paragraphs) {
       const heading = kind === 'heading' && asName(mainText({ runs }));
       if (heading && heading !== juan && !(book.length === opening && heading.includes(juan))) {

@@ -44,7 +44,7 @@ export function ContentsSheet({ book, offset = -1, onOpen, onClose }: ContentsSh
                 weight={isJuan || index === current ? 'semibold' : 'normal'}
                 className="flex-1"
               >
-                {title}
+                {title || t('book.beginning')}
               </Text>
               <Text variant="caption" ink="secondary" numeric>
                 {percentOf(start, book)}

@@ -3,6 +3,10 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { textScale } from './typeface';
+
+/** Beyond this text size, labels would take a second row from the page. */
+const LABELLED_UP_TO = 1.35;
 
 interface DockProps {
   label: string;
@@ -17,7 +21,7 @@ export function Dock({ label, active, children }: DockProps): ReactNode {
     <View
       role="toolbar"
       aria-label={label}
-      className={`mx-2 mb-2 flex-row flex-wrap items-center justify-center rounded-xl border bg-surface px-1 ${active ? 'border-primary' : 'border-border'}`}
+      className={`mx-2 mb-2 sm:mx-4 flex-row flex-wrap items-center justify-center rounded-xl border bg-surface px-1 ${active ? 'border-primary' : 'border-border'}`}
     >
       {children}
     </View>
@@ -33,13 +37,16 @@ interface DockButtonProps {
 export function DockButton({ icon, label, onPress }: DockButtonProps): ReactNode {
   return (
     <Touchable
+      aria-label={label}
       onPress={() => onPress()}
       className="min-h-14 min-w-11 grow items-center justify-center gap-0.5 px-1 py-1"
     >
       <Icon name={icon} size={22} />
-      <Text variant="caption" ink="secondary">
-        {label}
-      </Text>
+      {textScale() <= LABELLED_UP_TO && (
+        <Text variant="caption" ink="secondary">
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }

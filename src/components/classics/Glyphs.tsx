@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { PixelRatio, Text, View, type TextStyle } from 'react-native';
 import { stripsOf, type Block, type Strip } from '@/src/domain/classics/blocks';
 import { isNarrow } from '@/src/domain/classics/lines';
+import { legible } from '@/src/domain/classics/rareForms';
 import { useTheme } from '@/src/hooks/useTheme';
 import { bookFace, narrowFace } from './typeface';
 
@@ -51,7 +52,7 @@ export const Glyphs = memo(function Glyphs({ block }: { block: Block }): ReactNo
             fontWeight: passage.kind === 'heading' && !strip.first.gloss ? '600' : '400',
           }}
         >
-          {strip.text}
+          {legible(strip.text)}
         </Text>
       ))}
     </View>

@@ -1,10 +1,10 @@
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { boxAt, type Block, type Box } from '@/src/domain/classics/blocks';
+import { boxAt, cellAt, type Block, type Box } from '@/src/domain/classics/blocks';
 import type { Span } from '@/src/domain/classics/passages';
 import type { Selecting } from '@/src/hooks/classics/useSelection';
-import { gripGesture, type Pick } from './gestures';
+import { gripGesture, type CharacterAt } from './gestures';
 
 const GRIP = { size: 48, inside: 10 };
 
@@ -12,7 +12,8 @@ interface HandleProps {
   block: Block;
   end: keyof Span;
   selecting: Selecting;
-  pick: Pick;
+  /** A drag that starts in one block goes on into its neighbours. */
+  blocks: Block[];
 }
 
 function boxOfEnd(block: Block, span: Span | undefined, end: keyof Span): Box | undefined {
@@ -20,7 +21,12 @@ function boxOfEnd(block: Block, span: Span | undefined, end: keyof Span): Box | 
 }
 
 /** One end of the selection, if it lies in this block: the pin that is seen, and the wider grip that is dragged. */
-export function Handle({ block, end, selecting: { span, settled, selector }, pick }: HandleProps): ReactNode {
+export function Handle({
+  block,
+  end,
+  selecting: { span, settled, selector },
+  blocks,
+}: HandleProps): ReactNode {
   const isStart = end === 'start';
   const pin = boxOfEnd(block, span, end);
   const grip = useMemo(() => {
@@ -28,11 +34,12 @@ export function Handle({ block, end, selecting: { span, settled, selector }, pic
     if (!box) return undefined;
     const centre = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
     const left = end === 'start' ? box.x + GRIP.inside - GRIP.size : box.x + box.width - GRIP.inside;
+    const characterAt: CharacterAt = ({ x, y }) => cellAt(blocks, blocks.indexOf(block), x, y);
     return {
-      gesture: gripGesture(end, centre, pick, selector),
+      gesture: gripGesture(end, centre, characterAt, selector),
       frame: { left, top: centre.y - GRIP.size / 2, width: GRIP.size, height: GRIP.size },
     };
-  }, [block, settled, end, pick, selector]);
+  }, [block, settled, end, blocks, selector]);
 
   return (
     <>

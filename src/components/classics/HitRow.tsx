@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Hit } from '@/src/contract/classics';
+import { legible } from '@/src/domain/classics/rareForms';
 import { useCitation } from '@/src/hooks/classics/useCitation';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -12,19 +13,21 @@ interface HitRowProps {
 }
 
 export function HitRow({ hit, onPress, className }: HitRowProps): ReactNode {
-  const { place } = useCitation();
+  const place = useCitation().place(hit);
   return (
     <Touchable onPress={() => onPress()} className={`gap-1 border-border p-3 ${className}`}>
       <Text style={{ fontFamily: bookFace }}>
-        {hit.before}
+        {legible(hit.before)}
         <Text ink="primary" weight="bold" className="bg-tint">
-          {hit.match}
+          {legible(hit.match)}
         </Text>
-        {hit.after}
+        {legible(hit.after)}
       </Text>
-      <Text variant="caption" ink="secondary">
-        {place(hit)}
-      </Text>
+      {!!place && (
+        <Text variant="caption" ink="secondary">
+          {place}
+        </Text>
+      )}
     </Touchable>
   );
 }

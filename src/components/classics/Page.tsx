@@ -1,25 +1,20 @@
 import { FlashList } from '@shopify/flash-list';
 import { useSetAtom } from 'jotai';
-import {
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useEffect, useEffectEvent, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { blockSetter, indexAt } from '@/src/domain/classics/blocks';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { blockSetter, type Block } from '@/src/domain/classics/blocks';
 import type { TypeArea } from '@/src/domain/classics/lines';
+import type { OpenReader } from '@/src/hooks/classics/useReader';
 import { pointAt, type ReadingPlace } from '@/src/hooks/classics/useReadingPlace';
 import { Loading } from '../ui/Progress';
-import { BlockView, type PageTouch } from './BlockView';
-import { bringIntoView, isInView, topOffset, type BlockListRef } from './scrolling';
+import { BlockView } from './BlockView';
+import { textGestures } from './gestures';
+import { bringIntoView, characterAt, isInView, topOffset, type BlockListRef } from './scrolling';
 import { TypeFrame } from './TypeFrame';
 
-interface PageProps extends PageTouch {
-  place: ReadingPlace;
+interface PageProps {
+  reader: OpenReader;
   /** After the last passage. */
   colophon: ReactElement;
 }
@@ -27,59 +22,85 @@ interface PageProps extends PageTouch {
 /** Screens of text that are kept loaded beyond each edge. */
 const LOAD_AHEAD = 2;
 
-function BlockList({ area, place, colophon, ...touch }: PageProps & { area: TypeArea }): ReactNode {
-  const { stretch, target } = place;
-  const [setBlocks] = useState(() => blockSetter(area));
-  const blocks = useMemo(() => setBlocks(stretch.passages), [setBlocks, stretch.passages]);
-  // A change of type sets the page anew, at the line that was on top.
-  const [opening] = useState(() => (place.top() === target.start ? target : pointAt(place.top())));
-  const [openingIndex] = useState(() => indexAt(blocks, opening.start));
-  const list = useRef<BlockListRef>(null);
-  const opened = useRef(false);
-  const setTop = useSetAtom(place.topAtom);
+interface Following {
+  /** False until the page has reached the place where it opens. */
+  opened: boolean;
+  onLoad(): void;
+  onScroll(): void;
+}
 
-  async function open(): Promise<void> {
-    if (list.current) await bringIntoView(list.current, blocks, opening, false);
-    opened.current = true;
-  }
+/** Keeps the list and the reading place in step, both ways. */
+function useFollowing(
+  list: BlockListRef | null,
+  blocks: Block[],
+  { target, top, topAtom }: ReadingPlace,
+): Following {
+  const [loaded, setLoaded] = useState(false);
+  const [opened, setOpened] = useState(false);
+  const setTop = useSetAtom(topAtom);
 
   const follow = useEffectEvent(() => {
-    if (!list.current || !opened.current || isInView(list.current, blocks, target)) return;
-    void bringIntoView(list.current, blocks, target, true);
+    // A change of type sets the page anew, at the line that was on top.
+    const wanted = opened || top() === target.start ? target : pointAt(top());
+    if (!list || (opened && isInView(list, blocks, wanted))) return;
+    void bringIntoView(list, blocks, wanted, opened).then(() => setOpened(true));
   });
-  useEffect(() => follow(), [target]);
+  useEffect(() => void (loaded && follow()), [loaded, target]);
+
+  return {
+    opened,
+    onLoad: () => setLoaded(true),
+    onScroll: () => list && opened && setTop(topOffset(list, blocks)),
+  };
+}
+
+function BlockList({ area, reader, colophon }: PageProps & { area: TypeArea }): ReactNode {
+  const { place, marks, selecting, tap } = reader;
+  const { stretch } = place;
+  const [setBlocks] = useState(() => blockSetter(area));
+  const blocks = useMemo(() => setBlocks(stretch.passages), [setBlocks, stretch.passages]);
+  const [list, setList] = useState<BlockListRef | null>(null);
+  const { opened, ...following } = useFollowing(list, blocks, place);
+  // The outer half of the right margin is the scroll bar's.
+  const [gestureFor] = useState(() =>
+    textGestures(selecting.selector, ({ x }) => x < area.width + 1.5 * area.margin),
+  );
+  const more = <View className="h-24">{!stretch.error && <Loading />}</View>;
 
   return (
-    <FlashList
-      ref={list}
-      testID="page"
-      tabIndex={0}
-      data={blocks}
-      keyExtractor={({ start }) => String(start)}
-      renderItem={({ item }) => <BlockView {...touch} block={item} blocks={blocks} />}
-      initialScrollIndex={openingIndex}
-      onLoad={open}
-      onScroll={({ nativeEvent }) => {
-        const top =
-          list.current && opened.current
-            ? topOffset(list.current, blocks, nativeEvent.contentOffset.y)
-            : undefined;
-        if (top !== undefined) setTop(top);
-      }}
-      onStartReached={stretch.loadEarlier}
-      onStartReachedThreshold={LOAD_AHEAD}
-      onEndReached={stretch.loadLater}
-      onEndReachedThreshold={LOAD_AHEAD}
-      ListFooterComponent={
-        stretch.reachesEnd ? colophon : <View className="h-24">{!stretch.error && <Loading />}</View>
-      }
-    />
+    <GestureDetector
+      touchAction="pan-y"
+      gesture={gestureFor(
+        ({ x, y }) => (list ? characterAt(list, blocks, x - area.margin, y) : undefined),
+        tap,
+      )}
+    >
+      <View collapsable={false} style={{ flex: 1, opacity: opened ? 1 : 0 }}>
+        <FlashList
+          {...following}
+          ref={setList}
+          testID="page"
+          tabIndex={0}
+          aria-busy={!opened}
+          data={blocks}
+          keyExtractor={({ start }) => String(start)}
+          renderItem={({ item }) => (
+            <BlockView block={item} blocks={blocks} marks={marks} selecting={selecting} />
+          )}
+          onStartReached={opened ? stretch.loadEarlier : undefined}
+          onStartReachedThreshold={LOAD_AHEAD}
+          onEndReached={stretch.loadLater}
+          onEndReachedThreshold={LOAD_AHEAD}
+          ListFooterComponent={stretch.reachesEnd ? colophon : more}
+        />
+      </View>
+    </GestureDetector>
   );
 }
 
 /** The text of a book, as one scroll. */
 export function Page(props: PageProps): ReactNode {
-  const { stretch, origin } = props.place;
+  const { stretch, origin } = props.reader.place;
   return (
     <TypeFrame className="flex-1 border-y border-border bg-surface sm:mx-4 sm:rounded-lg sm:border">
       {(area) =>

@@ -17,16 +17,15 @@ interface TypeFrameProps {
 export function TypeFrame({ className, children }: TypeFrameProps): ReactNode {
   const [{ size, leading }] = useSetting(typeSetting);
   const [width, setWidth] = useState(0);
+  const margin = Math.round(width * MARGIN);
   return (
     <View
       testID="type-frame"
       className={className}
       // On the web a covered screen has no width, and must keep its lines for the way back.
-      onLayout={({ nativeEvent: { layout } }) =>
-        layout.width > 0 && setWidth(Math.round(layout.width * (1 - 2 * MARGIN)))
-      }
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(Math.round(layout.width))}
     >
-      {width > 0 && children({ width, leading, size: size * textScale() })}
+      {width > 0 && children({ width: width - 2 * margin, margin, leading, size: size * textScale() })}
     </View>
   );
 }

@@ -11,13 +11,16 @@ import { Glyphs } from './Glyphs';
 import { TypeFrame } from './TypeFrame';
 
 interface TypeSheetProps {
-  sample: Passage[];
+  /** The longest of them is the preview. */
+  passages: Passage[];
   onClose(): void;
 }
 
-export function TypeSheet({ sample, onClose }: TypeSheetProps): ReactNode {
+export function TypeSheet({ passages, onClose }: TypeSheetProps): ReactNode {
   const { t } = useTranslation('classics');
   const [type, setType] = useSetting(typeSetting);
+  const [longest] = [...passages].sort((a, b) => b.text.length - a.text.length);
+  const sample = longest ? [{ ...longest, opensJuan: false }] : [];
   return (
     <Sheet title={t('type.title')} onClose={onClose}>
       <TypeFrame className="h-40 items-center overflow-hidden rounded-lg border border-border bg-surface">

@@ -8,14 +8,17 @@ export type BlockListRef = FlashListRef<Block>;
 const READING_LINE = 0.25;
 const TOP_MARGIN = 8;
 
-/** A character's distance below the top of the page. */
+/** Depths are distances below the top of the page. */
+function depthOfBlock(list: BlockListRef, index: number): number {
+  return list.getFirstItemOffset() + (list.getLayout(index)?.y ?? 0) - list.getAbsoluteLastScrollOffset();
+}
+
+const depthWithin = (block: Block | undefined, offset: number): number =>
+  (block && boxAt(block, offset)?.y) ?? 0;
+
 function depthOf(list: BlockListRef, blocks: Block[], offset: number): number {
   const index = indexAt(blocks, offset);
-  const block = blocks[index];
-  const inBlock = (block && boxAt(block, offset)?.y) ?? 0;
-  return (
-    list.getFirstItemOffset() + (list.getLayout(index)?.y ?? 0) + inBlock - list.getAbsoluteLastScrollOffset()
-  );
+  return depthOfBlock(list, index) + depthWithin(blocks[index], offset);
 }
 
 export function isInView(list: BlockListRef, blocks: Block[], { start, end }: Span): boolean {
@@ -33,17 +36,19 @@ export async function bringIntoView(
   if (end === 0) return list.scrollToOffset({ offset: 0 });
   const { height } = list.getWindowSize();
   const index = indexAt(blocks, start);
-  const block = blocks[index];
   await list.scrollToIndex({
     index,
-    viewOffset: ((block && boxAt(block, start)?.y) ?? 0) - (end > start ? READING_LINE * height : TOP_MARGIN),
+    viewOffset: depthWithin(blocks[index], start) - (end > start ? READING_LINE * height : TOP_MARGIN),
     animated: gently && Math.abs(depthOf(list, blocks, start)) < 1.2 * height,
   });
 }
 
-/** Where the first whole line on the page begins. */
-export function topOffset(list: BlockListRef, blocks: Block[], scrolled: number): number | undefined {
+/** The character nearest to a point, measured from the text's left edge and the top of the page. */
+export function characterAt(list: BlockListRef, blocks: Block[], x: number, y: number): Span | undefined {
   const index = Math.max(0, list.getFirstVisibleIndex());
-  const y = scrolled - list.getFirstItemOffset() - (list.getLayout(index)?.y ?? 0);
-  return cellAt(blocks, index, 0, y + 2 * TOP_MARGIN)?.start;
+  return cellAt(blocks, index, x, y - depthOfBlock(list, index));
 }
+
+/** Where the first whole line on the page begins. */
+export const topOffset = (list: BlockListRef, blocks: Block[]): number =>
+  characterAt(list, blocks, 0, 2 * TOP_MARGIN)?.start ?? 0;

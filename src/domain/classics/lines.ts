@@ -7,6 +7,8 @@ import type { Span } from './passages';
  */
 export interface TypeArea {
   width: number;
+  /** On each side of that width. */
+  margin: number;
   /** Of the main text, in px. */
   size: number;
   /** Line height over size. */

@@ -3,7 +3,7 @@ import { fold, traceFold } from './fold';
 import { locusAt, textIn } from './passages';
 
 /** How much of the text a hit shows on each side. */
-export const CONTEXT = { before: 12, after: 28 };
+export const CONTEXT = { before: 10, after: 22 };
 
 /** A book's folded text, with where each passage starts in it and in the text that is shown. */
 export interface FoldedBook {

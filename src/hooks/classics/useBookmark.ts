@@ -1,24 +1,22 @@
-import { useAtomValue } from 'jotai';
 import { useEffect, useEffectEvent } from 'react';
 import { bookmarksSlot, type Bookmark } from '@/src/services/classics/slots';
 import { useSaved } from '../useSaved';
-import { useAccount } from '../useServices';
 
 const SETTLE_MS = 600;
 
 export function useBookmarks(): Record<string, Bookmark> {
-  return useAtomValue(useAccount().saved.atomOf(bookmarksSlot));
+  return useSaved(bookmarksSlot)[0];
 }
 
-/** Remembers the place once scrolling settles, and on leaving. */
-export function useKeepPlace(bookId: string, offset: number, juan: string): void {
+/** Remembers the place once scrolling settles, and on leaving. There is none until the text has loaded. */
+export function useKeepPlace(bookId: string, place: Omit<Bookmark, 'readAt'> | null): void {
   const [, save] = useSaved(bookmarksSlot);
-  const keep = useEffectEvent(() =>
-    save((all) => ({ ...all, [bookId]: { offset, juan, readAt: Date.now() } })),
-  );
+  const keep = useEffectEvent(() => {
+    if (place) save((all) => ({ ...all, [bookId]: { ...place, readAt: Date.now() } }));
+  });
   useEffect(() => {
     const timer = setTimeout(() => keep(), SETTLE_MS);
     return () => clearTimeout(timer);
-  }, [offset]);
+  }, [place?.offset]);
   useEffect(() => () => keep(), []);
 }

@@ -51,13 +51,6 @@ export function createNarrator({ speech, sentencesFrom, onChange }: NarratorOpti
     });
   }
 
-  async function* sentences(offset: number): AsyncGenerator<Sentence> {
-    const stretch = await sentencesFrom(offset);
-    yield* stretch;
-    const last = stretch.at(-1);
-    if (last) yield* sentences(last.end);
-  }
-
   async function read(offset: number, rate: number): Promise<void> {
     const mine = ++turn;
     let sentence: Span = { start: offset, end: offset };
@@ -65,11 +58,12 @@ export function createNarrator({ speech, sentencesFrom, onChange }: NarratorOpti
     try {
       await speech.stop();
       const voice = await chineseVoice(speech);
-      for await (const next of sentences(offset)) {
-        if (mine !== turn) return;
+      let ahead = await sentencesFrom(offset);
+      for (let next = ahead.shift(); next && mine === turn; next = ahead.shift()) {
         sentence = next;
         onChange({ playing: true, sentence });
         await say(next.spoken, voice, rate);
+        if (ahead.length === 0) ahead = await sentencesFrom(next.end);
       }
       if (mine === turn) onChange(null);
     } catch (error) {

@@ -1,6 +1,7 @@
 import { button, expect } from './app';
 
-export const readerPage = (page) => page.getByTestId('page').filter({ visible: true });
+export const readerPage = (page) =>
+  page.locator('[data-testid=page][aria-busy=false]').filter({ visible: true });
 
 export async function openBook(page, title) {
   await page.goto('/classics/shelves/all');
