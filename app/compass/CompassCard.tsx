@@ -35,7 +35,7 @@ export function CompassCard(): ReactNode {
                 {formatDegrees(facing.degrees)} <MountainName mountain={mountainAt(facing.degrees)} />
               </>
             ) : (
-              '—'
+              '--.-°'
             )
           }
         </Live>

@@ -1,8 +1,7 @@
 import { useAtomValue } from 'jotai';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from 'react-native';
 import { DialStage } from '@/src/components/compass/DialStage';
 import { DirectionFigures } from '@/src/components/compass/DirectionFigures';
 import { Headline } from '@/src/components/compass/Headline';
@@ -13,28 +12,15 @@ import { CalibrationNote, SensorNotices } from '@/src/components/compass/SensorN
 import { StanceChoices } from '@/src/components/compass/StanceChoices';
 import { TypedBearingSheet } from '@/src/components/compass/TypedBearingSheet';
 import { Button } from '@/src/components/ui/Button';
-import { Wrap } from '@/src/components/ui/Section';
 import type { Observation } from '@/src/domain/compass/reading';
 import { useCompass, type Compass } from '@/src/hooks/compass/useCompass';
+import { useDialLayout } from '@/src/hooks/compass/useDialLayout';
 import { useRings } from '@/src/hooks/compass/useRings';
 import { useAccount } from '@/src/hooks/useServices';
-import { useIsWide } from '@/src/hooks/useTheme';
 import type { ScreenProps } from '../navigation/params';
 import { Screen } from '../navigation/Screen';
 import { NorthRow } from './NorthRow';
 import { SaveReadingSheet } from './SaveReadingSheet';
-
-const DIAL_SIZE = { least: 320, most: 380 };
-const MARGINS = 32;
-/** What the header, the readouts and the controls take of a phone's height. */
-const AROUND_THE_DIAL = 484;
-
-function useDialSize(wide: boolean): number {
-  const { width, height } = useWindowDimensions();
-  const { top, bottom } = useSafeAreaInsets();
-  const spareHeight = Math.max(DIAL_SIZE.least, height - top - bottom - AROUND_THE_DIAL);
-  return wide ? DIAL_SIZE.most : Math.min(DIAL_SIZE.most, width - MARGINS, spareHeight);
-}
 
 interface ActionsProps {
   compass: Compass;
@@ -49,7 +35,7 @@ function Actions({ compass, onCamera, onSave }: ActionsProps): ReactNode {
   return (
     <View className="w-full gap-2">
       <StanceChoices bare value={stance} onChange={setStance} disabled={held?.source === 'typed'} />
-      <Wrap>
+      <View className="flex-row flex-wrap gap-1 min-[340px]:gap-2">
         <Button
           variant="secondary"
           icon={held ? 'lock-open' : 'lock-closed'}
@@ -72,7 +58,7 @@ function Actions({ compass, onCamera, onSave }: ActionsProps): ReactNode {
           onPress={onSave}
           className="grow"
         />
-      </Wrap>
+      </View>
     </View>
   );
 }
@@ -82,8 +68,7 @@ export function CompassScreen({ navigation, route }: ScreenProps<'Compass'>): Re
   const buildingId = route.params?.buildingId;
   const compass = useCompass(buildingId);
   const rings = useRings();
-  const wide = useIsWide();
-  const dialSize = useDialSize(wide);
+  const { wide, dialSize } = useDialLayout();
   const [sheet, setSheet] = useState<'rings' | 'typed' | null>(null);
   const [unsaved, setUnsaved] = useState<Observation | null>(null);
   const { facingAtom, held, north, stance } = compass;
@@ -108,7 +93,7 @@ export function CompassScreen({ navigation, route }: ScreenProps<'Compass'>): Re
   );
 
   return (
-    <Screen title={t('title')} footer={!wide && actions}>
+    <Screen title={t('title')} fullWidth={wide} footer={!wide && actions}>
       {!held && (
         <SensorNotices>
           <Button
@@ -120,9 +105,11 @@ export function CompassScreen({ navigation, route }: ScreenProps<'Compass'>): Re
           />
         </SensorNotices>
       )}
-      <View className={wide ? 'flex-row flex-wrap items-center justify-center gap-4 pt-6' : ''}>
+      <View
+        className={wide ? 'grow flex-row flex-wrap content-center items-center justify-evenly gap-4' : ''}
+      >
         {wide && dial}
-        <View className={`gap-2 ${wide ? 'min-w-[20rem] flex-1' : ''}`}>
+        <View className={`gap-2 ${wide ? 'min-w-[22.5rem] max-w-[26rem] flex-1' : ''}`}>
           <Live of={facingAtom}>
             {(facing) => <Headline facing={facing} figure={isTyped ? 'facing' : 'heading'} />}
           </Live>

@@ -140,7 +140,7 @@ test('a poor sensor asks for a figure 8, a silent one gives no reading, and a be
   await openCompass(page, { accuracy: { degrees: 16 } });
   await expect(shown(page, 'Move the phone in a figure 8')).toBeVisible();
   await setSensors(page, { source: 'silent' });
-  await expect(headline(page)).toHaveText('Heading—');
+  await expect(headline(page)).toHaveText('Heading--.-°');
   await expect(button(page, 'Save')).toBeDisabled();
 
   await button(page, 'Type one instead').click();
@@ -224,7 +224,7 @@ test('the camera explains a refusal, and then saves a photo with the reading bur
   const ivory = (pixel) => pixel.every((channel) => channel > 190);
   expect(await shareOf(cameraGreen, [0, 100, 100, 200])).toBeGreaterThan(0.95);
   // Seen from outside, the facing's lit cell is at the bottom of the ring and not at the top.
-  expect(await shareOf(gold, [318, 262, 16, 16])).toBeGreaterThan(0.3);
-  expect(await shareOf(gold, [306, 54, 16, 16])).toBeLessThan(0.1);
-  expect(await shareOf(ivory, [120, 380, 400, 95])).toBeGreaterThan(0.05);
+  expect(await shareOf(gold, [318, 282, 16, 16])).toBeGreaterThan(0.3);
+  expect(await shareOf(gold, [306, 58, 16, 16])).toBeLessThan(0.1);
+  expect(await shareOf(ivory, [120, 400, 400, 75])).toBeGreaterThan(0.05);
 });

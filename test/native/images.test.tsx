@@ -1,7 +1,5 @@
 import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { File, Paths } from 'expo-file-system';
-import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { useState } from 'react';
 import { Linking } from 'react-native';
@@ -9,6 +7,7 @@ import { AttachmentStrip } from '@/src/components/images/AttachmentStrip';
 import { Gallery } from '@/src/components/images/Gallery';
 import { ImageViewer } from '@/src/components/images/ImageViewer';
 import { PickSheet } from '@/src/components/images/PickSheet';
+import { standInForManipulator } from './support/manipulator';
 import { renderApp } from './support/renderApp';
 
 jest.mock('expo-image-picker', () => ({
@@ -24,30 +23,6 @@ jest.mock('@/app/home', () => {
   const { home } = jest.requireActual('@/app/home');
   return { home: { ...home, screens: { ...home.screens, Album: { path: 'album', component: MockAlbum } } } };
 });
-
-/** Every source is 4000 by 3000 pixels. Returns what gets saved. */
-function standInForManipulator() {
-  const saved = [];
-  ImageManipulator.manipulate.mockImplementation(() => {
-    let size = { width: 4000, height: 3000 };
-    const release = () => undefined;
-    async function saveAsync({ format }) {
-      const file = new File(Paths.cache, `saved.${format}`);
-      file.write(new Uint8Array([1, 2, 3]));
-      saved.push({ format, ...size });
-      return { uri: file.uri, ...size };
-    }
-    return {
-      release,
-      renderAsync: async () => ({ ...size, release, saveAsync }),
-      resize(wanted) {
-        size = wanted;
-        return this;
-      },
-    };
-  });
-  return saved;
-}
 
 function MockAlbum() {
   const [images, setImages] = useState([]);

@@ -16,6 +16,7 @@ import { Text } from '../ui/Text';
 import { DeclinationField } from './DeclinationField';
 import { MountainPicker } from './MountainPicker';
 import { NorthChoices } from './NorthChoices';
+import { Serif } from './Serif';
 
 const ways = ['degrees', 'mountain'] as const;
 type Way = (typeof ways)[number];
@@ -41,8 +42,8 @@ function Summary({ bearing }: { bearing: Bearing }): ReactNode {
   const converted = inNorth(bearing, otherNorth(bearing.north));
   return (
     <View className="rounded-lg bg-tint px-3 py-2">
-      <Text weight="semibold" ink="primary">
-        {wordingOf(direction)} · {divisionWordingOf(direction)}
+      <Text ink="primary">
+        <Serif>{wordingOf(direction)}</Serif> · <Serif>{divisionWordingOf(direction)}</Serif>
       </Text>
       <Text variant="small" numeric>
         {text.bearing(bearing)}
@@ -96,6 +97,13 @@ export function BearingField({
     else change({ degrees: null, north: 'magnetic' }, true);
   }
 
+  /** The north says what a typed number meant. A direction that came from elsewhere is converted instead. */
+  function chooseNorth(chosen: North): void {
+    const converted = value && !isAsTyped && inNorth(value, chosen, declinationDeg);
+    if (converted) onChange(converted, false);
+    else change({ north: chosen });
+  }
+
   function answer(typed: number | null): void {
     setAnswering(true);
     declination.setTyped(typed);
@@ -129,7 +137,7 @@ export function BearingField({
           error={error}
         />
       )}
-      <NorthChoices value={north} onChange={(chosen) => change({ north: chosen })} />
+      <NorthChoices value={north} onChange={chooseNorth} />
       {(lacksDeclination || answering) && (
         <DeclinationField hint={t('declination.needed')} value={declinationDeg} onChange={answer} />
       )}

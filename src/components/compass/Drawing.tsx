@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import Svg, { G, Path, Text } from 'react-native-svg';
-import type { Mark } from '@/src/domain/compass/drawing';
+import { glyphLists, type Mark } from '@/src/domain/compass/drawing';
 import { useSerif } from '@/src/hooks/compass/useSerif';
 
 const SANS = { fontFamily: 'sans-serif', fontWeight: 'bold' } as const;
@@ -32,6 +32,14 @@ function draw(marks: readonly Mark[], serif: string): ReactNode {
             {mark.text}
           </Text>
         );
+      case 'glyphs': {
+        const { text, ...lists } = glyphLists(mark);
+        return (
+          <Text key={key} {...lists} fontFamily={serif} fontSize={mark.size} fill={mark.fill}>
+            {text}
+          </Text>
+        );
+      }
       case 'group':
         return (
           <G

@@ -35,7 +35,7 @@ export function Headline({ facing, figure }: HeadlineProps): ReactNode {
           {t(figure)}
         </Text>
         <Text variant="hero" ink={facing ? 'text' : 'secondary'} numeric maxFontSizeMultiplier={1.5}>
-          {facing ? formatDegrees(figure === 'heading' ? facing.headingDeg : facing.degrees) : '—'}
+          {facing ? formatDegrees(figure === 'heading' ? facing.headingDeg : facing.degrees) : '--.-°'}
         </Text>
         <Text variant="caption" weight="semibold" ink="secondary" className="min-w-[3.4rem]">
           {facing && t(`from_north.${facing.north}`)}

@@ -3,6 +3,8 @@ import { SERIF_FAMILY, type Mark } from '@/src/domain/compass/drawing';
 import { toRadians } from '@/src/domain/geodesy/angles';
 import { BURNED_QUALITY, type Burner, type PhotoBurnerProps } from './burner';
 
+const SERIF = `${SERIF_FAMILY}, serif`;
+
 function paint(pen: CanvasRenderingContext2D, mark: Mark): void {
   pen.save();
   if (mark.kind === 'path') {
@@ -14,11 +16,18 @@ function paint(pen: CanvasRenderingContext2D, mark: Mark): void {
     pen.stroke(path);
   } else if (mark.kind === 'text') {
     pen.rotate(toRadians(mark.turnDeg));
-    pen.font =
-      mark.font === 'serif' ? `${mark.size}px ${SERIF_FAMILY}, serif` : `bold ${mark.size}px sans-serif`;
+    pen.font = mark.font === 'serif' ? `${mark.size}px ${SERIF}` : `bold ${mark.size}px sans-serif`;
     pen.textAlign = 'center';
     pen.fillStyle = mark.fill;
     pen.fillText(mark.text, 0, mark.y);
+  } else if (mark.kind === 'glyphs') {
+    pen.font = `${mark.size}px ${SERIF}`;
+    pen.fillStyle = mark.fill;
+    const origin = pen.getTransform();
+    for (const { character, x, y, turnDeg } of mark.glyphs) {
+      pen.setTransform(origin.translate(x, y).rotate(turnDeg));
+      pen.fillText(character, 0, 0);
+    }
   } else {
     pen.translate(mark.x, mark.y);
     pen.rotate(toRadians(mark.turnDeg));

@@ -73,9 +73,8 @@ export function faceMarks(design: DialDesign): Mark[] {
 
 /** The cell of each ring that holds a facing, in gold. It lies over the face and turns with it. */
 export function facingMarks(design: DialDesign, facingDeg: number): Mark[] {
-  return layoutOf(design)
-    .bands.filter(([id]) => id !== 'trigrams')
-    .flatMap(([id, band]) => litCellMarks(id, cellIndexAt(id, facingDeg), band));
+  const bands = layoutOf(design).bands.filter(([id]) => id !== 'trigrams');
+  return litCellMarks(bands.map(([id, band]) => ({ id, band, index: cellIndexAt(id, facingDeg) })));
 }
 
 /** Where the needle lies on the face. It seeks magnetic north, also when the face is set to true north. */

@@ -22,6 +22,17 @@ export interface TextMark {
   font: 'serif' | 'sans';
 }
 
+/**
+ * Characters in the serif, each turned about the start of its baseline. A whole ring is one such
+ * mark, because hundreds of separately turned texts cost a browser time on every frame.
+ */
+export interface GlyphsMark {
+  kind: 'glyphs';
+  glyphs: { character: string; x: number; y: number; turnDeg: number }[];
+  size: number;
+  fill: string;
+}
+
 /** Marks that are scaled and turned about their origin, which is then moved to `x`, `y`. */
 export interface GroupMark {
   kind: 'group';
@@ -33,7 +44,18 @@ export interface GroupMark {
 }
 
 /** A drawing as plain data, y downward, so that the screen, a photo and a PDF draw the same thing. */
-export type Mark = PathMark | TextMark | GroupMark;
+export type Mark = PathMark | TextMark | GlyphsMark | GroupMark;
+
+/** The content and the attributes of one SVG text element. */
+export function glyphLists({ glyphs }: GlyphsMark): Record<'text' | 'x' | 'y' | 'rotate', string> {
+  const list = (key: 'x' | 'y' | 'turnDeg'): string => glyphs.map((glyph) => glyph[key].toFixed(1)).join(' ');
+  return {
+    text: glyphs.map(({ character }) => character).join(''),
+    x: list('x'),
+    y: list('y'),
+    rotate: list('turnDeg'),
+  };
+}
 
 export function group(
   marks: readonly Mark[],

@@ -4,9 +4,10 @@ import { turnBetween, wrapDegrees } from '../bearings/angles';
 const LONGEST_MEMORY_S = 1.1;
 const DRIFT_WINDOW_S = 0.15;
 const NOISE_WINDOW_S = 1.5;
+const FIRST_NOISE_DEG = 0.5;
 const LEAST_NOISE_DEG = 0.02;
 /** The start or end of a turn must not pass for noise, so one sample counts for only this much over the usual. */
-const NOISE_ALLOWANCE_DEG = 1;
+const NOISE_ALLOWANCE_DEG = 0.1;
 /** White noise of deviation 1 changes the step between samples by this much on average. */
 const JOLT_PER_DEVIATION = 1.95;
 /** A drift of this many deviations is a turn, and halves the memory. */
@@ -22,7 +23,7 @@ export type HeadingFilter = (degrees: number, elapsedS: number) => number;
 export function createHeadingFilter(firstDeg: number): HeadingFilter {
   let reading = firstDeg;
   let last = { degrees: firstDeg, step: 0 };
-  let noiseDeg = NOISE_ALLOWANCE_DEG;
+  let noiseDeg = FIRST_NOISE_DEG;
   let driftDeg = 0;
   let memoryS = 0;
   let ageS = 0;

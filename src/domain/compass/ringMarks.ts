@@ -1,5 +1,6 @@
 import { around } from '../bearings/angles';
 import { trigrams } from '../bearings/trigrams';
+import { toRadians } from '../geodesy/angles';
 import { dialColours } from './dialColours';
 import {
   boxPath,
@@ -9,37 +10,66 @@ import {
   spokePath,
   stroked,
   type Band,
+  type GlyphsMark,
   type Mark,
-  type TextMark,
 } from './drawing';
 import { rings, type Cell, type RingId } from './rings';
 
 /** How far below a glyph's middle its baseline lies, as a share of the type size. */
 const BASELINE_DROP = 0.38;
 
-function lettering(text: string, turnDeg: number, radius: number, size: number, fill: string): TextMark {
-  return { kind: 'text', text, turnDeg, y: size * BASELINE_DROP - radius, size, fill, font: 'serif' };
+/** A Chinese character, which is as wide as its size, with its middle on a radius and its top to the rim. */
+interface Letter {
+  character: string;
+  turnDeg: number;
+  radius: number;
+  size: number;
 }
 
-/** Where a cell begins. Half a cell on is its centre. */
-function edgeOf(id: RingId, index: number): number {
-  return rings[id].startDeg + (index * 360) / rings[id].cells.length;
+function lettering(letters: Letter[], fill: string): GlyphsMark[] {
+  const glyphOf = ({ character, turnDeg, radius, size }: Letter): GlyphsMark['glyphs'][number] => {
+    const [left, baseline] = [-size / 2, size * BASELINE_DROP - radius];
+    const [sin, cos] = [Math.sin(toRadians(turnDeg)), Math.cos(toRadians(turnDeg))];
+    return { character, turnDeg, x: left * cos - baseline * sin, y: left * sin + baseline * cos };
+  };
+  return Array.from(new Set(letters.map(({ size }) => size)), (size) => ({
+    kind: 'glyphs',
+    glyphs: letters.filter((letter) => letter.size === size).map(glyphOf),
+    size,
+    fill,
+  }));
 }
+
+export interface CellPlace {
+  id: RingId;
+  index: number;
+  band: Band;
+}
+
+/** The direction that is a share of the way across a cell. */
+function across({ id, index }: CellPlace, share: number): number {
+  return rings[id].startDeg + ((index + share) * 360) / rings[id].cells.length;
+}
+
+const cellPath = (place: CellPlace): string => sectorPath(place.band, across(place, 0), across(place, 1));
 
 /** A name reads from the rim inward, as large as its cell allows. */
-function nameMarks(id: RingId, index: number, { inner, outer }: Band, fill: string): Mark[] {
-  const { cells } = rings[id];
-  const characters = Array.from(around<Cell>(cells, index).name);
+function lettersOf(place: CellPlace): Letter[] {
+  const { inner, outer } = place.band;
+  const { cells } = rings[place.id];
+  const characters = Array.from(around<Cell>(cells, place.index).name);
   const middle = (inner + outer) / 2;
   const cellWidth = (2 * Math.PI * middle) / cells.length;
   const size =
     characters.length === 1
-      ? Math.min(cellWidth * 0.8, (outer - inner) * 0.64)
+      ? Math.min(cellWidth * 0.76, (outer - inner) * 0.7)
       : Math.min(cellWidth * 0.98, (outer - inner) * 0.45);
-  return characters.map((character, at) => {
-    const radius = middle + ((characters.length - 1) / 2 - at) * size * 1.02;
-    return lettering(character, edgeOf(id, index + 0.5), radius, size, fill);
-  });
+  return characters.map((character, at) => ({
+    character,
+    size,
+    turnDeg: across(place, 0.5),
+    radius: middle + ((characters.length - 1) / 2 - at) * size * 1.02,
+  }));
 }
 
 /** Each trigram's name over its three lines, the bottom line nearest the centre. */
@@ -51,63 +81,71 @@ function trigramMarks({ inner, outer }: Band): Mark[] {
     if (solid) return boxPath(-width / 2, y, width, height);
     return boxPath(-width / 2, y, width * 0.42, height) + boxPath(width * 0.08, y, width * 0.42, height);
   };
-  return trigrams.flatMap(({ name, lines }, at) => [
-    group([filled(lines.map(line).join(''), dialColours.gold)], { turnDeg: at * 45 }),
-    lettering(name, at * 45, inner + depth * 0.73, depth * 0.38, dialColours.gold),
-  ]);
-}
-
-function cellPath(id: RingId, index: number, band: Band): string {
-  return sectorPath(band, edgeOf(id, index), edgeOf(id, index + 1));
-}
-
-export function ringMarks(id: RingId, band: Band): Mark[] {
-  const cells: readonly Cell[] = rings[id].cells;
-  const grounds = (['cinnabar', 'raised'] as const).map((look) =>
-    filled(
-      cells.map((cell, at) => (cell.look === look ? cellPath(id, at, band) : '')).join(''),
-      dialColours[look],
-    ),
-  );
-  const spokes = cells.map((_, at) => spokePath(band, edgeOf(id, at))).join('');
-  const names = (cell: Cell, at: number): Mark[] => {
-    const ink = id === 'earth' || cell.look === 'raised' ? dialColours.ivory : dialColours.gold;
-    return cell.look === 'unlettered' ? [] : nameMarks(id, at, band, ink);
-  };
+  const names = trigrams.map(({ name }, at) => ({
+    character: name,
+    turnDeg: at * 45,
+    radius: inner + depth * 0.73,
+    size: depth * 0.38,
+  }));
   return [
-    ...grounds.filter(({ d }) => d),
-    stroked(spokes, dialColours.rule, cells.length > 24 ? 1 : 1.8),
-    ...(id === 'trigrams' ? trigramMarks(band) : cells.flatMap(names)),
+    ...trigrams.map(({ lines }, at) =>
+      group([filled(lines.map(line).join(''), dialColours.gold)], { turnDeg: at * 45 }),
+    ),
+    ...lettering(names, dialColours.gold),
   ];
 }
 
-export function litCellMarks(id: RingId, index: number, band: Band): Mark[] {
+export function ringMarks(id: RingId, band: Band): Mark[] {
+  const places = rings[id].cells.map(({ look }: Cell, index) => ({ id, index, band, look }));
+  const grounds = (['cinnabar', 'raised'] as const)
+    .map((look) =>
+      filled(
+        places
+          .filter((place) => place.look === look)
+          .map(cellPath)
+          .join(''),
+        dialColours[look],
+      ),
+    )
+    .filter(({ d }) => d);
+  const spokes = places.map((place) => spokePath(band, across(place, 0))).join('');
+  const letters = places.filter(({ look }) => look !== 'unlettered').flatMap(lettersOf);
+  const ink = id === 'earth' || places.some(({ look }) => look === 'raised') ? 'ivory' : 'gold';
   return [
-    filled(cellPath(id, index, band), dialColours.gold),
-    ...nameMarks(id, index, band, dialColours.lacquer),
+    ...grounds,
+    stroked(spokes, dialColours.rule, places.length > 24 ? 1 : 1.8),
+    ...(id === 'trigrams' ? trigramMarks(band) : lettering(letters, dialColours[ink])),
+  ];
+}
+
+export function litCellMarks(places: CellPlace[]): Mark[] {
+  return [
+    filled(places.map(cellPath).join(''), dialColours.gold),
+    ...lettering(places.flatMap(lettersOf), dialColours.lacquer),
   ];
 }
 
 /** A tick at every degree, and a number at every mountain's centre. */
 export function scaleMarks({ inner, outer }: Band): Mark[] {
   const depth = outer - inner;
+  const size = Math.min(28, depth * 0.56);
   const every = (stepDeg: number): number[] => Array.from({ length: 360 / stepDeg }, (_, at) => at * stepDeg);
   const ticks = (stepDeg: number, length: number): string =>
     every(stepDeg)
       .map((degrees) => spokePath({ inner: outer - depth * length, outer }, degrees))
       .join('');
-  const size = Math.min(28, depth * 0.56);
+  const numeral = (degrees: number): Mark => ({
+    kind: 'text',
+    text: String(degrees),
+    y: size * BASELINE_DROP - inner - depth * 0.36,
+    turnDeg: degrees,
+    size,
+    fill: degrees === 0 ? dialColours.north : dialColours.ivory,
+    font: 'serif',
+  });
   return [
     stroked(ticks(1, 0.19), dialColours.gold, 1.1),
     stroked(ticks(5, 0.32), dialColours.gold, 2),
-    ...every(15).map((degrees) =>
-      lettering(
-        String(degrees),
-        degrees,
-        inner + depth * 0.36,
-        size,
-        degrees ? dialColours.ivory : dialColours.north,
-      ),
-    ),
+    ...every(15).map(numeral),
   ];
 }

@@ -6,7 +6,11 @@ import { basicDial, faceMarks, facingMarks } from './dial';
 import { ringIds, rings, ringValueAt } from './rings';
 
 const everyRing = { rings: ringIds, clear: false };
-const textsOf = (marks) => marks.filter(({ kind }) => kind === 'text');
+const textsOf = (marks) =>
+  marks.flatMap(
+    (mark) =>
+      mark.glyphs?.map(({ character, turnDeg }) => ({ text: character, turnDeg })) ?? (mark.text ? mark : []),
+  );
 
 test('each ring has its number of cells, and no hexagram or dragon occurs twice', () => {
   expect(ringIds.map((id) => rings[id].cells.length)).toEqual([8, 24, 24, 24, 60, 72, 64, 120]);

@@ -31,15 +31,13 @@ export function useShutter(observe: () => Observation | null): Action<[Shoot, Ro
   function captionOf({ facing, takenAt, warnings }: Observation, building: Row<'building'>): string[] {
     const { north, declinationDeg, stance } = facing;
     const sitting = text.bearing({ north, degrees: directionOf(facing.degrees).sittingDeg });
+    const declination =
+      declinationDeg !== null && t('declination.short', { degrees: formatAngle(declinationDeg) });
     const lines = [
       [t('photo.directions', { facing: text.bearing(facing), sitting })],
-      [
-        t(`stance.${stance}.long`),
-        declinationDeg !== null && t('declination.short', { degrees: formatAngle(declinationDeg) }),
-      ],
+      [t(`stance.${stance}.long`), formatMinute(takenAt)],
+      [building.name, declination],
       warnings.map((warning) => t(`warning.${warning}.short`)),
-      [building.name],
-      [formatMinute(takenAt)],
     ];
     return lines.map((parts) => parts.filter(Boolean).join(' · ')).filter(Boolean);
   }

@@ -10,5 +10,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+// jest-expo lacks Android's light sensor, which the package loads. The simulated sensors serve instead.
+jest.mock('expo-sensors', () => ({}));
 
 process.env.EXPO_PUBLIC_API_URL = 'http://127.0.0.1';
