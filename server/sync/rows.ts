@@ -63,13 +63,18 @@ export interface RowPage {
   newest: Stamp | null;
 }
 
-/** One statement, so that the rows and the newest stamp come from one snapshot. */
+/**
+ * One statement, so that the rows and the newest stamp come from one snapshot. The range of versions is
+ * closed, since a planner that takes the account for a small one would read all the rest for each page.
+ */
 export function findPage(db: Db, userId: string, after: number): Promise<RowPage> {
   return queryOne<RowPage>(
     db,
     `with ahead as (
-       select version, sum(bytes) over (order by version) as total
-       from sync_rows where user_id = $1 and version > $2 order by version limit ${ROWS_PER_PAGE}
+       select version, sum(bytes) over (order by version) as total from sync_rows
+       where user_id = $1 and version > $2
+         and version < ${ROWS_PER_PAGE} + (select min(version) from sync_rows where user_id = $1 and version > $2)
+       order by version limit ${ROWS_PER_PAGE}
      ), page as (
        select coalesce(min(version) filter (where total >= ${BATCH_BYTES}), max(version)) as last from ahead
      )

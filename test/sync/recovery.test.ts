@@ -103,6 +103,23 @@ test('two tabs that know nothing of each other lose no edit', async () => {
   });
 });
 
+test('an edit that a lost server had taken is sent again when another tab starts the recovery', async () => {
+  const { api, userId, phone, tablet, projectId } = await site();
+  const restore = await backUp(server.pool, userId);
+  let blocked = 'POST /sync/pull';
+  const call = (key, sent) => (key === blocked ? Promise.reject(new CodedError('common.offline')) : api.call(key, sent));
+  const tab = await openDevice({ call }, phone.storage);
+  await tab.update('project', projectId, { address: 'Quanzhou' });
+  await expect(tab.sync()).rejects.toThrow('common.offline');
+
+  await restore();
+  await phone.ledger.mark({ recovering: true, newest: null, pulledTo: 0 });
+  await tab.ledger.reread(['user/sync/progress']);
+  blocked = null;
+  await syncAll(tab, tablet);
+  expect(tablet.rows.get('project', projectId).address).toBe('Quanzhou');
+});
+
 test('a row keeps its identity when a pull confirms it', async () => {
   const { phone, projectId } = await site();
   await phone.update('project', projectId, { address: 'Quanzhou' });

@@ -65,12 +65,13 @@ export function settle(edit: Edit, ground: Ground): Outcome {
   function overwrite(change: Write, current: RowState): void {
     const names = Object.keys(change.fields);
     const given = accepted(change, normalised(current, change.fields));
-    const seen = (change.op === 'update' && normalised(current, pick(change.before, names))) || {};
+    const seen = change.op === 'update' ? (normalised(current, pick(change.before, names)) ?? {}) : {};
     const held = normalised(current, {}) ?? current.fields;
     const meant = names.filter((name) => !dequal(given[name], seen[name]));
     const clashing = meant.filter(
       (name) => !isBlank(held[name]) && !dequal(held[name], given[name]) && !dequal(held[name], seen[name]),
     );
+    // An origin is the one field where the earlier arrival wins.
     const displaced = clashing.filter((name) => change.kind !== 'project' || name !== 'origin');
     if (displaced.length < clashing.length) note('origin', change.id, { origin: given.origin });
     if (displaced.length > 0)

@@ -90,12 +90,13 @@ export function createSyncClient(
 
   async function round(): Promise<void> {
     if (progress().recovering) {
+      acknowledged.clear();
       await offerRows();
       onServerRestored();
     }
     const stuck = await push();
     await pull();
-    // Until now a confirmed edit, replayed, could hide a newer value from the user.
+    // The cursor moves last: while a confirmed edit is still replayed, it can hide a newer value.
     if (!stuck) return mark({ cursor: progress().newest, syncedAt: new Date().toISOString() });
 
     // The pull worked, so the server is up and the fault may lie with this edit.
@@ -109,7 +110,6 @@ export function createSyncClient(
   return () =>
     round().catch(async (error: unknown) => {
       if (!hasCode(error, 'sync.restored')) throw error;
-      acknowledged.clear();
       await mark({ recovering: true, newest: null, cursor: null, pulledTo: 0 });
       return round();
     });
