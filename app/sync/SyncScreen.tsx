@@ -42,7 +42,13 @@ export function SyncScreen(): ReactNode {
       fixed
       title={t('title')}
       footer={
-        <Button icon="sync" label={t('now')} busy={syncNow.busy || status.syncing} onPress={syncNow.run} className="grow" />
+        <Button
+          icon="sync"
+          label={t('now')}
+          busy={syncNow.busy || status.syncing}
+          onPress={syncNow.run}
+          className="grow"
+        />
       }
     >
       <List

@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { gzipSync } from 'node:zlib';
 import { testLogins } from '@/dev/auth/logins';
@@ -17,6 +18,17 @@ async function workedDevice(api) {
   const projectId = await phone.create('project', aProject({ name: '松岭 Pine ridge', origin: ORIGIN }));
   const buildingId = await phone.create('building', aBuilding({ projectId }));
   await phone.remove('record', await phone.create('record', aRecord({ buildingId })));
+  const bookId = randomUUID();
+  const passage = {
+    version: '0123456789abcdef',
+    start: 2,
+    end: 5,
+    before: '葬者',
+    quote: '乘生氣',
+    after: '也',
+  };
+  await phone.create('annotation', { bookId, ...passage, citation: '葬書', note: 'The opening line' });
+  await phone.create('favorite', { bookId });
   for (const device of [phone, tablet]) await device.sync();
   await phone.update('building', buildingId, { name: 'Rear hall' });
   await tablet.update('building', buildingId, { name: 'East hall' });

@@ -107,7 +107,8 @@ test('an edit that a lost server had taken is sent again when another tab starts
   const { api, userId, phone, tablet, projectId } = await site();
   const restore = await backUp(server.pool, userId);
   let blocked = 'POST /sync/pull';
-  const call = (key, sent) => (key === blocked ? Promise.reject(new CodedError('common.offline')) : api.call(key, sent));
+  const call = (key, sent) =>
+    key === blocked ? Promise.reject(new CodedError('common.offline')) : api.call(key, sent);
   const tab = await openDevice({ call }, phone.storage);
   await tab.update('project', projectId, { address: 'Quanzhou' });
   await expect(tab.sync()).rejects.toThrow('common.offline');
