@@ -3,12 +3,9 @@ const BYTES_PER_CALL = 8192;
 
 /** One character for each byte. A phone's `TextDecoder` reads only UTF-8. */
 export function toLatin1(bytes: Uint8Array): string {
-  let text = '';
-  for (let at = 0; at < bytes.length; at += BYTES_PER_CALL) {
-    const piece = bytes.length > BYTES_PER_CALL ? bytes.subarray(at, at + BYTES_PER_CALL) : bytes;
-    text += Reflect.apply(String.fromCharCode, null, piece);
-  }
-  return text;
+  if (bytes.length <= BYTES_PER_CALL) return Reflect.apply(String.fromCharCode, null, bytes);
+  const half = bytes.length >> 1;
+  return toLatin1(bytes.subarray(0, half)) + toLatin1(bytes.subarray(half));
 }
 
 export function toUtf8(text: string): Uint8Array {

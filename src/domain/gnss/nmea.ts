@@ -7,28 +7,30 @@ const ACCURACY_HOLDS_MS = 5000;
 const GGA_FIELDS = 14;
 const LARGEST_VALUE = 1e6;
 
-function numberOf(field: string | undefined, least = 0): number | null {
+/** Empty and blank fields convert to 0 too, so a zero must have a digit. */
+function numberOf(field: string | undefined): number | null {
   if (!field) return null;
   const value = +field;
-  return value >= least && value < LARGEST_VALUE && (value !== 0 || field.includes('0')) ? value : null;
+  if (value === 0) return field.includes('0') ? 0 : null;
+  return value < LARGEST_VALUE && -value < LARGEST_VALUE ? value : null;
 }
 
 /** Reads `hhmmss.ss`. */
 function timeOf(field: string | undefined): number | null {
-  const value = numberOf(field);
-  if (value === null || value >= 240_000) return null;
-  const minutes = ((value / 10_000) | 0) * 60 + (((value / 100) | 0) % 100);
-  return minutes * 60_000 + Math.round((value % 100) * 1000);
+  const value = field ? +field : NaN;
+  if (!(value >= 0 && value < 240_000)) return null;
+  const digits = (value * 1000 + 0.5) | 0;
+  const secondsMs = digits % 100_000;
+  const hhmm = (digits - secondsMs) / 100_000;
+  return (((hhmm / 100) | 0) * 60 + (hhmm % 100)) * 60_000 + secondsMs;
 }
 
-/** Reads `dddmm.mm`. */
-function degreesOf(field: string, sign: number, limit: number): number | null {
-  const value = numberOf(field);
-  if (value === null || !sign) return null;
+/** Reads `dddmm.mm`. NaN if it is none. */
+function degreesOf(field: string): number {
+  const value = +field;
   const whole = (value / 100) | 0;
   const minutes = value - whole * 100;
-  const degrees = whole + minutes / 60;
-  return minutes <= 60 && degrees <= limit ? sign * degrees : null;
+  return field && value >= 0 && minutes <= 60 ? whole + minutes / 60 : NaN;
 }
 
 function decimalsOf(field: string): number {
@@ -49,11 +51,12 @@ function readGga(gga: string, fields: string[], accuracy: Accuracy | null): Epoc
   const quality = numberOf(fields[6]) ?? 0;
   const latField = fields[2] ?? '';
   const lonField = fields[4] ?? '';
-  const lat = degreesOf(latField, fields[3] === 'N' ? 1 : fields[3] === 'S' ? -1 : 0, 90);
-  const lon = degreesOf(lonField, fields[5] === 'E' ? 1 : fields[5] === 'W' ? -1 : 0, 180);
-  const place = quality > 0 && timeMs !== null && lat !== null && lon !== null ? { lat, lon } : null;
-  const altitudeM = numberOf(fields[9], -LARGEST_VALUE);
-  const geoidSeparationM = numberOf(fields[11], -LARGEST_VALUE);
+  const lat = degreesOf(latField) * (fields[3] === 'N' ? 1 : fields[3] === 'S' ? -1 : NaN);
+  const lon = degreesOf(lonField) * (fields[5] === 'E' ? 1 : fields[5] === 'W' ? -1 : NaN);
+  const isOnEarth = lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180;
+  const place = quality > 0 && timeMs !== null && isOnEarth ? { lat, lon } : null;
+  const altitudeM = numberOf(fields[9]);
+  const geoidSeparationM = numberOf(fields[11]);
   const satellites = numberOf(fields[7]);
   const isRecent = accuracy && timeMs !== null && elapsedMs(accuracy.timeMs, timeMs) <= ACCURACY_HOLDS_MS;
   return {
@@ -76,9 +79,9 @@ export function createNmeaReader(onEpoch: (epoch: Epoch) => void): (bytes: Uint8
   let accuracy: Accuracy | null = null;
   let lastTimeMs: number | null = null;
 
-  return createSentenceScanner((body) => {
-    const fields = body.split(',');
-    if (body.startsWith('GST', 2)) {
+  return createSentenceScanner((body, type) => {
+    const fields = body.split(',', GGA_FIELDS);
+    if (type === 'GST') {
       accuracy = readGst(fields);
     } else if (fields.length >= GGA_FIELDS) {
       const epoch = readGga(body, fields, accuracy);
