@@ -76,7 +76,9 @@ export function CasterList(): ReactNode {
         detail={t('casters.own_link_hint')}
         selected={!chosen}
         onPress={chosen ? () => choose.run(null) : undefined}
-      />
+      >
+        {!chosen && <Pill label={t('devices.in_use')} className="mt-1 self-start" />}
+      </ListRow>
       <AddRow label={t('casters.add')} onPress={() => setAdding(true)} />
       {adding && <CasterSheet onSave={(form) => profiles.save(form)} onClose={() => setAdding(false)} />}
       {editing && (

@@ -8,7 +8,7 @@ import { ListRow } from '@/src/components/ui/ListRow';
 import { Notice } from '@/src/components/ui/Notice';
 import { Section, Wrap } from '@/src/components/ui/Section';
 import type { RtkDevice } from '@/src/contract/rtk';
-import { formatNumber } from '@/src/domain/text/numbers';
+import { formatMetres } from '@/src/domain/survey/units';
 import { usePoleHeight } from '@/src/hooks/rtk/usePoleHeight';
 import { useAction } from '@/src/hooks/useAction';
 import { useAccount } from '@/src/hooks/useServices';
@@ -20,7 +20,7 @@ export function DeviceInUse({ device }: { device: RtkDevice }): ReactNode {
   const { poleHeightM, edit } = usePoleHeight();
   const disconnect = useAction(devices.disconnect);
   const shareLog = useAction(devices.shareLog);
-  const poleText = poleHeightM ? `${formatNumber(poleHeightM, 3)} m` : t('pole.tip');
+  const poleText = poleHeightM ? formatMetres(poleHeightM, 3) : t('pole.tip');
 
   return (
     <Section title={device.name}>

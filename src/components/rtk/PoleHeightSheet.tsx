@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RtkDevice } from '@/src/contract/rtk';
 import { TALLEST_POLE_M, USUAL_POLES_M } from '@/src/domain/gnss/pole';
-import { formatNumber } from '@/src/domain/text/numbers';
+import { formatMetres } from '@/src/domain/survey/units';
 import { useAction } from '@/src/hooks/useAction';
 import { Choices } from '../ui/Choices';
 import { FormSheet } from '../ui/FormSheet';
@@ -15,7 +15,7 @@ interface PoleHeightSheetProps {
   onClose(): void;
 }
 
-const usualPoles = USUAL_POLES_M.map((value) => ({ value, label: `${formatNumber(value, 1)} m` }));
+const usualPoles = USUAL_POLES_M.map((value) => ({ value, label: formatMetres(value, 1) }));
 
 export function PoleHeightSheet({ device, onSave, onClose }: PoleHeightSheetProps): ReactNode {
   const { t } = useTranslation('rtk');

@@ -1,8 +1,10 @@
+import { formatCentimetres, formatMetres } from '@/src/domain/survey/units';
 import { formatNumber } from '@/src/domain/text/numbers';
 
+/** In whichever unit suits its size. */
 export function formatLength(metres: number): string {
-  if (metres < 0.9995) return `${formatNumber(metres * 100, 1)} cm`;
-  if (metres < 999.95) return `${formatNumber(metres, 1)} m`;
+  if (metres < 0.9995) return formatCentimetres(metres);
+  if (metres < 999.95) return formatMetres(metres, 1);
   return `${formatNumber(metres / 1000, metres < 100_000 ? 1 : 0)} km`;
 }
 
