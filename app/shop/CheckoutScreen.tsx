@@ -28,7 +28,9 @@ export function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>): ReactNo
   const { lines } = useCart();
   const check = useCartCheck();
   const terms = useApiQuery('GET /payment-terms', {}).data;
-  const { control, submit, failure } = useCheckout(lines, useShowPlacedOrder());
+  const { control, submit, failure, dismissFailure } = useCheckout(lines, useShowPlacedOrder());
+  // With the keyboard up, the fields need the room that a failure takes.
+  const bound = { control, onFocus: dismissFailure };
 
   if (lines.length === 0) {
     return (
@@ -63,16 +65,10 @@ export function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>): ReactNo
       {!failure && <RetryBanner query={check} />}
       {!submit.busy && <UnansweredOrder />}
       <Section title={t('checkout.deliver_to')}>
-        <FormText control={control} name="name" label={t('checkout.recipient')} autoComplete="name" />
+        <FormText {...bound} name="name" label={t('checkout.recipient')} autoComplete="name" />
+        <FormText {...bound} name="phone" label={t('checkout.phone')} inputMode="tel" autoComplete="tel" />
         <FormText
-          control={control}
-          name="phone"
-          label={t('checkout.phone')}
-          inputMode="tel"
-          autoComplete="tel"
-        />
-        <FormText
-          control={control}
+          {...bound}
           name="address"
           label={t('checkout.address')}
           placeholder={t('checkout.address_hint')}

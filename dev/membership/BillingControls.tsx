@@ -42,8 +42,6 @@ export function BillingControls({ billing }: { billing: StoreSwitch }): ReactNod
   function change(changes: Partial<StoreSettings>): void {
     billing.set(changes);
     setSettings(billing.get());
-    // The other store has not listed its plans yet.
-    if (changes.store) void account?.queries.invalidateQueries();
   }
 
   return (

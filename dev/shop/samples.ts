@@ -13,7 +13,7 @@ import type { SampleUsers } from '../server/sampleUsers';
 import { picturesOf } from './drawings/studio';
 import { sampleProducts, type SampleProduct } from './products';
 
-const INSTRUCTIONS = 'Bank transfer 银行转账\nZiwu Sample Shop 子午示例商城\nSample Bank 0000 0000 0000 0000';
+const INSTRUCTIONS = 'Bank transfer 银行转账\nSample Bank 示例银行\n0000 0000 0000 0000';
 const recipient = {
   name: 'Survey office 测绘室',
   phone: '+8613900000002',

@@ -27,7 +27,8 @@ test('shoppers find what is on sale by category, and by words in any case, width
   expect(await names({ category: 'survey' })).toEqual(['RTK 接收機']);
   expect(await names({ search: '羅盤 BRASS' })).toEqual(['San He 罗盘']);
   expect(await names({ search: 'ｒｔｋ 接收机' })).toEqual(['RTK 接收機']);
-  expect(await names({ search: '%' })).toEqual([]);
+  expect(await names({ search: 'san-he' })).toEqual(['San He 罗盘']);
+  expect(await names({ search: 's%l' })).toEqual([]);
   expect((await shopper.call('GET /products/:id', { params: { id } })).status).toBe(404);
   expect((await shopper.call('POST /products/lookup', { body: { ids: [id] } })).body.listings).toEqual([]);
   expect((await staff.call('GET /staff/products')).body.items).toHaveLength(3);

@@ -1,14 +1,14 @@
-import { Converter } from 'opencc-js/t2cn';
 import type { Page } from '@/src/contract/common';
 import type { Listing, Product, ProductFields, ProductQuery } from '@/src/contract/shop';
+import { fold } from '@/src/domain/classics/fold';
 import { PAGE_LIMIT, pageOf, wordPatterns } from '../database/lists';
 import { queryAll, queryFirst, queryOne, type Db, type Transaction } from '../database/pool';
 
 const LISTING = 'id, name, images -> 0 as image, price_cents as "priceCents", stock';
 const PRODUCT = `${LISTING}, description, category, images, on_sale as "onSale"`;
 
-/** Searches compare simplified characters, so that 羅盤 finds 罗盘. */
-const simplified = Converter({ from: 't', to: 'cn' });
+/** Searches compare folded text, as the library's do, so that 羅盤 finds 罗盘. */
+const foldWords = (search: string): string => search.split(/\s+/).map(fold).join(' ');
 
 export async function listProducts(
   db: Db,
@@ -21,7 +21,7 @@ export async function listProducts(
      where (on_sale or $1) and ($2::text is null or category = $2) and ($3::bigint is null or serial < $3)
        and search_text ilike all($4)
      order by serial desc ${PAGE_LIMIT}`,
-    [scope === 'all', category, cursor, wordPatterns(simplified(search))],
+    [scope === 'all', category, cursor, wordPatterns(foldWords(search))],
   );
   return pageOf(rows, ({ serial }) => serial);
 }
@@ -43,7 +43,7 @@ export function lockProducts(tx: Transaction, ids: string[]): Promise<Product[]>
 
 export function storeProduct(db: Db, id: string, fields: ProductFields): Promise<Product> {
   const { name, description, category, priceCents, stock, images, onSale } = fields;
-  const searchText = simplified(`${name}\n${description}`.normalize('NFKC'));
+  const searchText = `${fold(name)} ${fold(description)}`;
   return queryOne<Product>(
     db,
     `insert into products (id, name, description, search_text, category, price_cents, stock, images, on_sale)

@@ -37,6 +37,8 @@ test.describe('shop', { tag: '@commerce' }, () => {
     const { name } = await stockProduct(page);
     const phone = await signIn(page);
     await button(page, 'Shop').click();
+    await choice(page, 'Cultural goods').click();
+    await expect(loadedPictures(page)).toHaveCount(3);
     await choice(page, 'Compasses').click();
     await page.getByRole('searchbox').fill(name.toUpperCase());
     await expect(button(page, /¥/)).toHaveCount(1);

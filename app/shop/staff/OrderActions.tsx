@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RemarkSheet, ShipSheet } from '@/src/components/shop/OfficeSheets';
 import { Button, type ButtonProps } from '@/src/components/ui/Button';
+import { Wrap } from '@/src/components/ui/Section';
 import type { StaffOrder } from '@/src/contract/shop';
 import { awaitsInvoice, stepsFrom } from '@/src/domain/shop/orderSteps';
 import { useOrderDesk, type RemarkKind } from '@/src/hooks/shop/useOrderDesk';
@@ -24,7 +25,7 @@ export function OrderActions({ order }: { order: StaffOrder }): ReactNode {
   });
 
   return (
-    <>
+    <Wrap>
       {steps.includes('cancelled') && <Button variant="danger" {...propsFor('cancel')} />}
       {awaitsInvoice(order) && <Button variant="secondary" icon="document-text" {...propsFor('invoice')} />}
       {order.status === 'shipped' && <Button variant="secondary" icon="navigate" {...propsFor('track')} />}
@@ -42,6 +43,6 @@ export function OrderActions({ order }: { order: StaffOrder }): ReactNode {
           <RemarkSheet kind={sheet} onSend={(body) => remark(sheet, body).then(close)} onClose={close} />
         )
       )}
-    </>
+    </Wrap>
   );
 }

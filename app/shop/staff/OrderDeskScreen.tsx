@@ -20,11 +20,7 @@ export function OrderDeskScreen({ route }: ScreenProps<'StaffOrder'>): ReactNode
   if (hasCode(query.error, 'common.not_found', 'common.invalid')) return <MissingScreen />;
 
   return (
-    <StaffScreen
-      title={t('order.title', { number: order?.number ?? '' })}
-      fullWidth={false}
-      footer={order && <OrderActions order={order} />}
-    >
+    <StaffScreen title={t('order.title', { number: order?.number ?? '' })} fullWidth={false}>
       <RetryBanner query={query} />
       {query.loading && <Loading />}
       {order && (
@@ -34,6 +30,7 @@ export function OrderDeskScreen({ route }: ScreenProps<'StaffOrder'>): ReactNode
             title={order.customer?.nickname ?? t('office.deleted')}
             detail={order.customer?.phone}
           />
+          <OrderActions order={order} />
           <OrderDetails order={order}>
             <InvoiceSection order={order} />
             <History subjectId={order.id} />

@@ -38,7 +38,7 @@ export function CartRow({ line, onOpen, onQuantity }: CartRowProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Panel role="group" aria-label={line.name} className="flex-row gap-3 p-3">
-      <ProductPicture image={line.image} className="h-20 w-20 rounded-lg" />
+      <ProductPicture image={line.image} className="aspect-square w-1/5 max-w-20 self-start rounded-lg" />
       <View className="flex-1 gap-1">
         <View className="flex-row">
           <Touchable onPress={onOpen} className="min-h-11 flex-1 items-start gap-1">

@@ -13,6 +13,7 @@ import { useShopRefresh } from './useShopCall';
 interface CheckoutForm extends Pick<ContractForm<Recipient, Recipient>, 'control' | 'submit'> {
   /** Why the last try placed no order. */
   failure: unknown;
+  dismissFailure(): void;
 }
 
 export function useCheckout(lines: CartLine[], onPlaced: (order: Order) => void): CheckoutForm {
@@ -36,5 +37,5 @@ export function useCheckout(lines: CartLine[], onPlaced: (order: Order) => void)
   const typed = useWatch({ control });
   useEffect(() => remember(typed), [typed, remember]);
 
-  return { control, submit, failure };
+  return { control, submit, failure, dismissFailure: () => setFailure(undefined) };
 }

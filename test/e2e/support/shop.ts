@@ -39,8 +39,10 @@ export async function settleOrderOf(office, phone) {
   await signInAsStaff(office);
   await office.goto('/staff');
   await button(office, /^Orders/).click();
-  await office.getByRole('searchbox').fill(phone);
-  await office.waitForResponse(/staff\/orders\?search=[^&]/);
+  await Promise.all([
+    office.waitForResponse(/staff\/orders\?search=[^&]/),
+    office.getByRole('searchbox').fill(phone),
+  ]);
   await office.getByRole('row').filter({ hasText: phone }).click();
   await button(office, 'Settle').click();
   await button(office, 'It has arrived').click();
