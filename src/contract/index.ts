@@ -1,3 +1,5 @@
+import './jitless';
+
 export * from './account';
 export * from './auth';
 export * from './classics';
