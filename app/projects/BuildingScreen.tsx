@@ -9,6 +9,7 @@ import { RowSections } from '@/src/components/projects/RowSections';
 import { Starters } from '@/src/components/projects/Starters';
 import { Button } from '@/src/components/ui/Button';
 import type { Row } from '@/src/contract/rows';
+import { placeOfProject } from '@/src/domain/compass/places';
 import { PHOTOS_PER_PICK } from '@/src/domain/projects/photos';
 import { useDeleteRow } from '@/src/hooks/projects/useDeleteRow';
 import { useSitePhotos } from '@/src/hooks/projects/useSitePhotos';
@@ -68,7 +69,7 @@ function BuildingDetail({ building, project, onLeave }: BuildingDetailProps): Re
       {sheet === 'facing' && (
         <FacingForm
           facing={building.facing}
-          site={project.origin ?? building.pin}
+          site={placeOfProject(store.rows, project.id)}
           onSave={(facing) => store.update('building', buildingId, { facing })}
           onClose={close}
         />

@@ -13,6 +13,7 @@ import { ListRow } from '@/src/components/ui/ListRow';
 import { Wrap } from '@/src/components/ui/Section';
 import type { Row } from '@/src/contract/rows';
 import { useDeleteRow } from '@/src/hooks/projects/useDeleteRow';
+import { useProjectStanding } from '@/src/hooks/sync/useSyncStatus';
 import { useAction } from '@/src/hooks/useAction';
 import { useRows } from '@/src/hooks/useRows';
 import { EntryGrid } from '../navigation/EntryGrid';
@@ -31,6 +32,7 @@ export function ProjectDetail({ project, named, onLeave }: ProjectDetailProps): 
   const { id: projectId, name } = project;
   const navigation = useAppNavigation();
   const { filled, empty } = useRowSections('project', projectId);
+  const { attention } = useProjectStanding(projectId);
   const deleteRow = useDeleteRow();
   const remove = useAction(() => deleteRow('project', projectId, name, onLeave));
   const [sheet, setSheet] = useState<'project' | 'building'>();
@@ -62,6 +64,14 @@ export function ProjectDetail({ project, named, onLeave }: ProjectDetailProps): 
           <SyncPill projectId={projectId} />
         </Wrap>
       </ListRow>
+      {attention > 0 && (
+        <ListRow
+          icon="alert-circle"
+          tone="warning"
+          title={t('project.review')}
+          onPress={() => navigation.navigate('Sync')}
+        />
+      )}
       <SitePlan project={project} onPress={() => navigation.navigate('Map', { projectId })} />
       <EntryGrid place="project" params={{ projectId }} />
     </>

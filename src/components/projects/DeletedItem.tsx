@@ -1,23 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { RowKind } from '@/src/contract/rows';
 import type { DeletedRow } from '@/src/domain/projects/deleted';
 import { imagesOf } from '@/src/domain/sync/kinds';
 import { useRowName } from '@/src/hooks/projects/useRowName';
 import { Picture } from '../images/Picture';
-import { IconButton } from '../ui/Button';
-import type { IconName } from '../ui/Icon';
+import { kindIcons } from '../sync/kindIcons';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
-const icons: Partial<Record<RowKind, IconName>> = {
-  project: 'folder',
-  building: 'home',
-  record: 'locate',
-  reading: 'compass',
-  chart: 'grid',
-  chosenDate: 'calendar',
-};
 const LAST_DAYS = 3;
 
 export function DeletedItem({ item, onRestore }: { item: DeletedRow; onRestore(): void }): ReactNode {
@@ -28,18 +19,21 @@ export function DeletedItem({ item, onRestore }: { item: DeletedRow; onRestore()
   const name = rowName(row);
   return (
     <ListRow
-      icon={icons[row.kind] ?? 'document-text'}
+      icon={kindIcons[row.kind]}
       tone="neutral"
       leading={image && <Picture image={image} className="h-[44px] w-[44px] rounded-lg" />}
       title={name}
       detail={ancestors.map(rowName).join(' › ')}
       actions={
-        <IconButton
-          icon="arrow-undo"
-          label={t('deleted.restore_named', { name })}
-          onPress={onRestore}
-          className="rounded-lg bg-tint"
-        />
+        <Touchable
+          aria-label={t('deleted.restore_named', { name })}
+          onPress={() => onRestore()}
+          className="min-h-11 min-w-11 justify-center rounded-lg bg-tint px-[10px]"
+        >
+          <Text variant="small" weight="medium" ink="primary">
+            {t('deleted.restore')}
+          </Text>
+        </Touchable>
       }
     >
       <Text variant="caption" ink={daysLeft <= LAST_DAYS ? 'danger' : 'secondary'}>

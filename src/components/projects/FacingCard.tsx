@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Facing } from '@/src/contract/projects';
 import { formatAngle } from '@/src/domain/bearings/angles';
 import { inNorth, otherNorth } from '@/src/domain/bearings/bearing';
@@ -31,9 +32,13 @@ export function FacingCard({ facing, onPress }: { facing: Facing | null; onPress
       <Text variant="heading" ink="primary" numeric>
         {text.bearing(facing)}
       </Text>
-      <Text>
-        <Serif>{wordingOf(direction)}</Serif> · <Serif>{divisionWordingOf(direction)}</Serif>
-      </Text>
+      <View className="flex-row flex-wrap gap-x-3">
+        {[wordingOf(direction), divisionWordingOf(direction)].map((wording) => (
+          <Text key={wording}>
+            <Serif>{wording}</Serif>
+          </Text>
+        ))}
+      </View>
       <Text variant="caption" ink="secondary">
         {provenance.filter(Boolean).join(' · ')}
       </Text>

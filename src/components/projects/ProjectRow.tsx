@@ -18,7 +18,7 @@ export function ProjectRow({ project, ...row }: ProjectRowProps): ReactNode {
   const counts = useCountWords()(contentsOf(useRows(), 'project', project.id));
   return (
     <ListRow icon="folder" title={project.name} {...row}>
-      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-0.5">
         <Text variant="caption" ink="secondary" className="shrink">
           {counts.slice(0, 2).join(' · ') || t('project.no_buildings')}
         </Text>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { RowKind } from '@/src/contract/rows';
 import { contentsOf } from '@/src/domain/projects/contents';
+import { KEEP_DELETED_DAYS } from '@/src/domain/sync/limits';
 import { useConfirm } from '../useConfirm';
 import { useAccount } from '../useServices';
 import { useToast } from '../useToast';
@@ -21,7 +22,9 @@ export function useDeleteRow(): DeleteRow {
     const contents = countWords(contentsOf(store.rows, kind, id)).join(t('delete.separator'));
     const confirmed = await confirm({
       title: t('delete.title', { name }),
-      message: contents ? t('delete.with_contents', { contents }) : t('delete.alone'),
+      message: contents
+        ? t('delete.with_contents', { contents, days: KEEP_DELETED_DAYS })
+        : t('delete.alone', { days: KEEP_DELETED_DAYS }),
       confirmLabel: t('common:delete'),
       destructive: true,
     });
