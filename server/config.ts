@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { mapLayersSetting } from './map/setting';
 
 const count = (fallback: number): z.ZodType<number> =>
   z.coerce.number().int().nonnegative().default(fallback);
@@ -17,6 +18,7 @@ const configSchema = z.object({
   PORT: count(3000),
   TRUSTED_PROXIES: list,
   ALLOWED_ORIGINS: list,
+  MAP_LAYERS: mapLayersSetting,
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   SMS_HOURLY_PER_NUMBER: count(8),
   SMS_HOURLY_PER_ADDRESS: count(60),

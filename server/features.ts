@@ -4,6 +4,7 @@ import { classics } from './classics';
 import { community } from './community';
 import { health } from './health';
 import { images } from './images';
+import { map } from './map';
 import { membership } from './membership';
 import { shop } from './shop';
 import { staff } from './staff';
@@ -18,6 +19,7 @@ export const features: ServerFeature[] = [
   community,
   health,
   images,
+  map,
   membership,
   shop,
   staff,

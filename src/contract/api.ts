@@ -5,6 +5,7 @@ import { classicsEndpoints, classicsErrors } from './classics';
 import { communityEndpoints, communityErrors } from './community';
 import { healthEndpoints } from './health';
 import { imagesEndpoints, imagesErrors } from './images';
+import { mapEndpoints } from './map';
 import { membershipEndpoints, membershipErrors } from './membership';
 import { shopEndpoints, shopErrors } from './shop';
 import { staffEndpoints } from './staff';
@@ -19,6 +20,7 @@ export const endpoints = {
   ...communityEndpoints,
   ...healthEndpoints,
   ...imagesEndpoints,
+  ...mapEndpoints,
   ...membershipEndpoints,
   ...shopEndpoints,
   ...staffEndpoints,
