@@ -7,7 +7,7 @@ import { Sheet } from '@/src/components/ui/Sheet';
 import type { ShelfBook } from '@/src/hooks/classics/useCatalogue';
 import { useNotes } from '@/src/hooks/classics/useNotes';
 import { pointAt } from '@/src/hooks/classics/useReadingPlace';
-import { useSearch } from '@/src/hooks/useSearch';
+import { useSearchTerm } from '@/src/hooks/useSearchTerm';
 import type { Opening } from './openings';
 
 export type BookSheet = 'contents' | 'search' | 'notes';
@@ -25,7 +25,7 @@ interface BookSheetsProps {
 /** The three ways to a place in a book. The search is kept from one opening to the next. */
 export function BookSheets({ book, open, offset, phrase, onPick, onClose }: BookSheetsProps): ReactNode {
   const { t } = useTranslation('classics');
-  const search = useSearch(phrase);
+  const search = useSearchTerm(phrase);
   const { notes } = useNotes(book);
 
   function pick(opening: Opening): void {

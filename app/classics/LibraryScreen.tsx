@@ -6,7 +6,7 @@ import { SearchBar } from '@/src/components/ui/SearchBar';
 import { Sheet } from '@/src/components/ui/Sheet';
 import { useCatalogue, type ShelfBook } from '@/src/hooks/classics/useCatalogue';
 import type { FollowedHit } from '@/src/hooks/classics/useHits';
-import { useSearch } from '@/src/hooks/useSearch';
+import { useSearchTerm } from '@/src/hooks/useSearchTerm';
 import type { ScreenProps } from '../navigation/params';
 import { Screen } from '../navigation/Screen';
 import { LibraryHall } from './LibraryHall';
@@ -15,7 +15,7 @@ import { useOpenReader } from './openings';
 export function LibraryScreen({ navigation, route }: ScreenProps<'Classics'>): ReactNode {
   const { t } = useTranslation('classics');
   const catalogue = useCatalogue();
-  const search = useSearch(route.params?.q);
+  const search = useSearchTerm(route.params?.q);
   const openReader = useOpenReader();
   const [unfolded, unfold] = useState<ShelfBook>();
 

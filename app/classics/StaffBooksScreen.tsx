@@ -7,7 +7,7 @@ import { EmptyState } from '@/src/components/ui/EmptyState';
 import { Pill } from '@/src/components/ui/Pill';
 import type { StaffBook } from '@/src/contract/classics';
 import { usePagedQuery } from '@/src/hooks/useApi';
-import { useSearch } from '@/src/hooks/useSearch';
+import { useSearchTerm } from '@/src/hooks/useSearchTerm';
 import { StaffScreen } from '../staff/StaffScreen';
 
 function AccessPill({ book }: { book: StaffBook }): ReactNode {
@@ -22,7 +22,7 @@ function AccessPill({ book }: { book: StaffBook }): ReactNode {
 
 export function StaffBooksScreen(): ReactNode {
   const { t } = useTranslation('classics');
-  const search = useSearch();
+  const search = useSearchTerm();
   const query = usePagedQuery('GET /staff/books', { query: { search: search.term } });
   const [editing, edit] = useState<StaffBook>();
 

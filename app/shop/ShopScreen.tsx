@@ -10,14 +10,14 @@ import { PagedList } from '@/src/components/ui/List';
 import { SearchBar } from '@/src/components/ui/SearchBar';
 import type { Category } from '@/src/domain/shop/catalogue';
 import { usePagedQuery } from '@/src/hooks/useApi';
-import { useSearch } from '@/src/hooks/useSearch';
+import { useSearchTerm } from '@/src/hooks/useSearchTerm';
 import { useIsWide } from '@/src/hooks/useTheme';
 import type { ScreenProps } from '../navigation/params';
 import { Screen } from '../navigation/Screen';
 
 export function ShopScreen({ navigation }: ScreenProps<'Shop'>): ReactNode {
   const { t } = useTranslation('shop');
-  const search = useSearch();
+  const search = useSearchTerm();
   const [category, setCategory] = useState<Category>();
   const query = usePagedQuery('GET /products', { query: { search: search.term, category } });
   const lack = search.term || category ? 'no_match' : 'empty';

@@ -6,13 +6,13 @@ import { EmptyState } from '@/src/components/ui/EmptyState';
 import { formatMinute } from '@/src/domain/text/dates';
 import { useActionText } from '@/src/hooks/staff/useActionText';
 import { usePagedQuery } from '@/src/hooks/useApi';
-import { useSearch } from '@/src/hooks/useSearch';
+import { useSearchTerm } from '@/src/hooks/useSearchTerm';
 import { StaffScreen } from './StaffScreen';
 
 export function ActivityScreen(): ReactNode {
   const { t } = useTranslation('staff');
   const actionText = useActionText();
-  const search = useSearch();
+  const search = useSearchTerm();
   const query = usePagedQuery('GET /staff/actions', { query: { search: search.term } });
 
   return (

@@ -45,7 +45,8 @@ test('whatever staff try, an order takes only allowed steps, and only those are 
     const done = [];
     for (const action of [...all.slice(0, head), ...tries]) {
       const next = allowed[status]?.[action];
-      expect((await actOn(staff, order, action)).status).toBe(next ? 200 : 409);
+      const body = action === 'track' ? { text: `Depot ${done.length}` } : undefined;
+      expect((await actOn(staff, order, action, body)).status).toBe(next ? 200 : 409);
       if (next)
         done.unshift({ action: `shop.${action}`, staffPhone: staff.user.phone, subject: `#${order.number}` });
       status = next ?? status;
@@ -117,8 +118,11 @@ test('a company needs a tax id, and an invoice is issued once, after payment', a
   ]);
 });
 
-test('a tracking event that is sent twice shows once', async () => {
+test('a tracking event that is sent twice shows and is logged once', async () => {
   const order = await anOrder(['settle', 'ship', 'track', 'track']);
+  expect(
+    (await staff.call('GET /staff/actions', { query: { subjectId: order.id } })).body.items,
+  ).toHaveLength(3);
   expect((await order.read()).trackingEvents.map(({ kind }) => kind)).toEqual([
     'pending',
     'paid',

@@ -15,7 +15,7 @@ import { awaitsInvoice, orderQueues, type OrderQueue } from '@/src/domain/shop/o
 import { formatMinute } from '@/src/domain/text/dates';
 import { useOrderText } from '@/src/hooks/shop/useOrderText';
 import { usePagedQuery } from '@/src/hooks/useApi';
-import { useSearch } from '@/src/hooks/useSearch';
+import { useSearchTerm } from '@/src/hooks/useSearchTerm';
 import type { ScreenProps } from '../../navigation/params';
 import { StaffScreen } from '../../staff/StaffScreen';
 
@@ -58,7 +58,7 @@ function useOrderColumns(): Column<StaffOrder>[] {
 
 export function OrderListScreen({ navigation }: ScreenProps<'StaffOrders'>): ReactNode {
   const { t } = useTranslation('shop');
-  const search = useSearch();
+  const search = useSearchTerm();
   const [queue, setQueue] = useState<OrderQueue>('all');
   const query = usePagedQuery('GET /staff/orders', { query: { search: search.term, queue } });
   const queues = orderQueues.map((value) => ({ value, label: t(`office.queues.${value}`) }));

@@ -10,13 +10,13 @@ import { EmptyState } from '@/src/components/ui/EmptyState';
 import type { Category } from '@/src/domain/shop/catalogue';
 import { formatMoney } from '@/src/domain/shop/money';
 import { usePagedQuery } from '@/src/hooks/useApi';
-import { useSearch } from '@/src/hooks/useSearch';
+import { useSearchTerm } from '@/src/hooks/useSearchTerm';
 import type { ScreenProps } from '../../navigation/params';
 import { StaffScreen } from '../../staff/StaffScreen';
 
 export function ProductListScreen({ navigation }: ScreenProps<'StaffProducts'>): ReactNode {
   const { t } = useTranslation('shop');
-  const search = useSearch();
+  const search = useSearchTerm();
   const [category, setCategory] = useState<Category>();
   const query = usePagedQuery('GET /staff/products', { query: { search: search.term, category } });
   const add = {

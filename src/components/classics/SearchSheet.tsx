@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ShelfBook } from '@/src/hooks/classics/useCatalogue';
 import { useBookHits, type FollowedHit } from '@/src/hooks/classics/useHits';
-import type { Search } from '@/src/hooks/useSearch';
+import type { Search } from '@/src/hooks/useSearchTerm';
 import { PagedList } from '../ui/List';
 import { SearchBar } from '../ui/SearchBar';
 import { Sheet } from '../ui/Sheet';

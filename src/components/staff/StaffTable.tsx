@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { PagedQuery } from '@/src/hooks/useApi';
-import type { Search } from '@/src/hooks/useSearch';
+import type { Search } from '@/src/hooks/useSearchTerm';
 import { useIsWide } from '@/src/hooks/useTheme';
 import { Button, IconButton } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -45,7 +45,7 @@ function WideRows<Item>({ columns, actions, onOpen, ...table }: RowsProps<Item>)
 interface StaffTableProps<Item> extends StaffRows<Item> {
   label: string;
   query: PagedQuery<Item>;
-  /** From `useSearch`, with what can be searched for. */
+  /** From `useSearchTerm`, with what can be searched for. */
   search?: Search & { label: string };
   /** Chips or a line of help, above the rows. */
   filters?: ReactNode;

@@ -12,7 +12,7 @@ export interface Search {
 
 const termOf = (text: string): string => [...text.trim()].slice(0, NAME_LENGTH).join('');
 
-export function useSearch(initial = ''): Search {
+export function useSearchTerm(initial = ''): Search {
   const [text, setText] = useState(initial);
   const [term, setTerm] = useState(termOf(initial));
   useEffect(() => {
