@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BookRow } from '@/src/components/classics/BookRow';
-import { shelfIcons, Tiles, type Tile } from '@/src/components/classics/Shelves';
+import { shelfIcons, Tiles, type Tile } from '@/src/components/classics/Tiles';
 import { ScrollBody } from '@/src/components/navigation/ScreenFrame';
 import { Loading } from '@/src/components/ui/Progress';
 import { RetryBanner } from '@/src/components/ui/RetryBanner';

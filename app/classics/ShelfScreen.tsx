@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BookRow } from '@/src/components/classics/BookRow';
-import { shelfIcons } from '@/src/components/classics/Shelves';
+import { shelfIcons } from '@/src/components/classics/Tiles';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { List } from '@/src/components/ui/List';
 import { Loading } from '@/src/components/ui/Progress';

@@ -1,17 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
-import { useSetAtom } from 'jotai';
-import { useEffect, useEffectEvent, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { blockSetter, type Block } from '@/src/domain/classics/blocks';
+import { blockSetter } from '@/src/domain/classics/blocks';
 import type { TypeArea } from '@/src/domain/classics/lines';
 import type { OpenReader } from '@/src/hooks/classics/useReader';
-import { pointAt, type ReadingPlace } from '@/src/hooks/classics/useReadingPlace';
 import { Loading } from '../ui/Progress';
 import { BlockView } from './BlockView';
 import { textGestures } from './gestures';
-import { bringIntoView, characterAt, isInView, topOffset, type BlockListRef } from './scrolling';
+import { characterAt, type BlockListRef } from './scrolling';
 import { TypeFrame } from './TypeFrame';
+import { useFollowing } from './useFollowing';
 
 interface PageProps {
   reader: OpenReader;
@@ -21,38 +20,6 @@ interface PageProps {
 
 /** Screens of text that are kept loaded beyond each edge. */
 const LOAD_AHEAD = 2;
-
-interface Following {
-  /** False until the page has reached the place where it opens. */
-  opened: boolean;
-  onLoad(): void;
-  onScroll(): void;
-}
-
-/** Keeps the list and the reading place in step, both ways. */
-function useFollowing(
-  list: BlockListRef | null,
-  blocks: Block[],
-  { target, top, topAtom }: ReadingPlace,
-): Following {
-  const [loaded, setLoaded] = useState(false);
-  const [opened, setOpened] = useState(false);
-  const setTop = useSetAtom(topAtom);
-
-  const follow = useEffectEvent(() => {
-    // A change of type sets the page anew, at the line that was on top.
-    const wanted = opened || top() === target.start ? target : pointAt(top());
-    if (!list || (opened && isInView(list, blocks, wanted))) return;
-    void bringIntoView(list, blocks, wanted, opened).then(() => setOpened(true));
-  });
-  useEffect(() => void (loaded && follow()), [loaded, target]);
-
-  return {
-    opened,
-    onLoad: () => setLoaded(true),
-    onScroll: () => list && opened && setTop(topOffset(list, blocks)),
-  };
-}
 
 function BlockList({ area, reader, colophon }: PageProps & { area: TypeArea }): ReactNode {
   const { place, marks, selecting, tap } = reader;
@@ -87,7 +54,6 @@ function BlockList({ area, reader, colophon }: PageProps & { area: TypeArea }): 
           renderItem={({ item }) => (
             <BlockView block={item} blocks={blocks} marks={marks} selecting={selecting} />
           )}
-          onStartReached={opened ? stretch.loadEarlier : undefined}
           onStartReachedThreshold={LOAD_AHEAD}
           onEndReached={stretch.loadLater}
           onEndReachedThreshold={LOAD_AHEAD}

@@ -9,7 +9,7 @@ const READING_LINE = 0.25;
 const TOP_MARGIN = 8;
 
 /** Depths are distances below the top of the page. */
-function depthOfBlock(list: BlockListRef, index: number): number {
+export function depthOfBlock(list: BlockListRef, index: number): number {
   return list.getFirstItemOffset() + (list.getLayout(index)?.y ?? 0) - list.getAbsoluteLastScrollOffset();
 }
 

@@ -20,7 +20,7 @@ export interface Box {
   height: number;
 }
 
-const LINES_PER_BLOCK = 6;
+const LINES_PER_BLOCK = 3;
 /** In sizes of its characters. */
 const BOX_HEIGHT = 1.4;
 /** In sizes of the main text. */
