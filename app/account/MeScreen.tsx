@@ -18,7 +18,13 @@ export function MeScreen(): ReactNode {
     <Screen title={t('me')} tabIcon="person">
       <ProfileHeader user={user} tier={tier} />
       <EntryRows place="me" />
-      <Button variant="danger" icon="log-out-outline" label={t('sign_out.action')} onPress={signOut.run} className="mt-2" />
+      <Button
+        variant="danger"
+        icon="log-out-outline"
+        label={t('sign_out.action')}
+        onPress={signOut.run}
+        className="mt-2"
+      />
     </Screen>
   );
 }

@@ -9,5 +9,11 @@ const part = lazyFrom(() => import('./screens'));
 
 export const account: AppFeature = {
   screens: {},
-  tab: { name: 'Me', path: 'me', icon: 'person', label: phrase('account', 'me'), component: part('MeScreen') },
+  tab: {
+    name: 'Me',
+    path: 'me',
+    icon: 'person',
+    label: phrase('account', 'me'),
+    component: part('MeScreen'),
+  },
 };
