@@ -3,13 +3,21 @@ import { Platform } from 'react-native';
 import { Text, type TextProps } from 'react-native-svg';
 import type { Spot } from '@/src/domain/shapes/viewport';
 
-const SIZE = 12;
 /** A browser would draw SVG text in its serif. */
 const fontFamily = Platform.select({ web: 'system-ui, sans-serif' });
 
+type SketchTextProps = Spot & Omit<TextProps, keyof Spot | 'fontSize'> & { fontSize?: number };
+
 /** Text in a drawing, centred on a spot. */
-export function SketchText({ x, y, ...text }: Spot & Omit<TextProps, keyof Spot>): ReactNode {
+export function SketchText({ x, y, fontSize = 12, ...text }: SketchTextProps): ReactNode {
   return (
-    <Text x={x} y={y + SIZE * 0.35} fontSize={SIZE} fontFamily={fontFamily} textAnchor="middle" {...text} />
+    <Text
+      x={x}
+      y={y + fontSize * 0.35}
+      fontSize={fontSize}
+      fontFamily={fontFamily}
+      textAnchor="middle"
+      {...text}
+    />
   );
 }

@@ -15,6 +15,8 @@ interface ChoicesProps<Value> {
   label: string;
   /** Keeps the label for screen readers only. */
   bare?: boolean;
+  /** Two chips of equal width to a row. */
+  inPairs?: boolean;
   options: readonly Choice<Value>[];
   value: Value | undefined;
   onChange(value: Value): void;
@@ -25,6 +27,7 @@ interface ChoicesProps<Value> {
 export function Choices<const Value>({
   label,
   bare,
+  inPairs,
   options,
   value,
   onChange,
@@ -41,7 +44,7 @@ export function Choices<const Value>({
             aria-checked={chosen}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 min-w-11 max-w-full grow flex-row items-center justify-center gap-1.5 rounded-lg border px-3 py-2 ${chosen ? 'border-primary bg-primary' : 'border-border bg-surface'}`}
+            className={`min-h-11 max-w-full grow flex-row items-center justify-center gap-1.5 rounded-lg border px-3 py-2 ${inPairs ? 'min-w-[7.5rem] basis-[45%]' : 'min-w-11'} ${chosen ? 'border-primary bg-primary' : 'border-border bg-surface'}`}
           >
             {option.icon && <Icon name={option.icon} size={16} ink={chosen ? 'onPrimary' : 'primary'} />}
             <Text

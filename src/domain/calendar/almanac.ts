@@ -24,12 +24,12 @@ export function monthStart({ year, month }: SolarMonth): number {
 }
 
 /** One solar month begins early in each calendar month: the first in February. */
-function monthOpeningIn(date: string): SolarMonth {
-  return solarMonthAfter({ year: Number(date.slice(0, 4)), month: 0 }, Number(date.slice(5, 7)) - 2);
+function monthOpeningIn(date: Date): SolarMonth {
+  return solarMonthAfter({ year: date.getUTCFullYear(), month: 0 }, date.getUTCMonth() - 1);
 }
 
 export function solarMonthAt(instant: number): SolarMonth {
-  const opening = monthOpeningIn(clockAt(instant, CHINA_UTC_OFFSET).day);
+  const opening = monthOpeningIn(new Date(instant + CHINA_UTC_OFFSET * HOUR_MS));
   return instant < monthStart(opening) ? solarMonthAfter(opening, -1) : opening;
 }
 
@@ -57,7 +57,7 @@ function listsOf(solarMonth: SolarMonth, day: string): Pick<AlmanacDay, 'suits' 
 
 /** Each day of a calendar month, with its two solar terms on the clocks of the given zone. */
 export function almanacOf(month: string, utcOffsetHours: number): AlmanacDay[] {
-  const opening = monthOpeningIn(month);
+  const opening = monthOpeningIn(new Date(`${month}-01T00:00:00Z`));
   const termAt = (index: number): { index: number; day: string; time: string } => ({
     index,
     ...clockAt(termStart(opening.year, index), utcOffsetHours),

@@ -8,7 +8,7 @@ import { annualStar, monthlyStar, periodOf } from '../schools/periods';
 import { almanacOf, lunarDateOf, monthStart, solarMonthAt, solarYearsOf } from './almanac';
 import { dayVerdictsOf, findingsOf } from './checks';
 import { officerOf, spiritOf } from './dayRulers';
-import { clockAt, dayAfter, daysIn, formatUtcOffset, monthAfter, weekdayOf } from './days';
+import { clockAt, dayAfter, daysIn, formatUtcOffset, monthAfter, plainUtcOffset, weekdayOf } from './days';
 import { dayPillar, hourPillar, monthPillar, pillarsOf, yearPillar } from './pillars';
 
 const numbers = (text) => text.split(/\D/).map(Number);
@@ -164,6 +164,12 @@ describe('the checks for a sitting', () => {
   });
 });
 
-test('zones are named by their offset', () => {
+test('zones are named and typed by their offset', () => {
+  expect(['UTC+8', 'gmt −3:30', '＋５：４５', '5,5'].map(plainUtcOffset)).toEqual([
+    '+8',
+    '-3.5',
+    '+5.75',
+    '5,5',
+  ]);
   expect([8, 0, 5.75, -3.5].map(formatUtcOffset)).toEqual(['UTC+8', 'UTC+0', 'UTC+5:45', 'UTC−3:30']);
 });

@@ -1,4 +1,5 @@
 import type { Moment } from '@/src/contract/study';
+import { toAscii } from '../text/numbers';
 
 // Days are year-month-day texts and months year-month texts. All arithmetic is in UTC, where no day is
 // skipped or repeated, so the device's zone cannot move a date.
@@ -49,4 +50,13 @@ export function formatUtcOffset(hours: number): string {
   const minutes = Math.round(Math.abs(hours) * 60);
   const past = minutes % 60 === 0 ? '' : `:${String(minutes % 60).padStart(2, '0')}`;
   return `UTC${hours < 0 ? '−' : '+'}${Math.floor(minutes / 60)}${past}`;
+}
+
+/** Rewrites `UTC+8` or `GMT−3:30` as a plain number of hours. */
+export function plainUtcOffset(typed: string): string {
+  return toAscii(typed)
+    .replace(/^(UTC|GMT)\s*(?=\S)/i, '')
+    .replace(/(\d+):([0-5]\d)$/, (_, hours: string, minutes: string) =>
+      String(Number(hours) + Number(minutes) / 60),
+    );
 }

@@ -23,6 +23,7 @@ function almanacSection({ almanac, lunar, hour, utcOffsetHours }: DatePayload, w
 
   return {
     title: t('day.almanac'),
+    icon: 'calendar',
     lines: [
       { label: t('terms.lunar.name'), value: lunarText(lunar, 'full', words), term: 'lunar' },
       ...(termLine ? [termLine] : []),
@@ -56,6 +57,7 @@ function sittingSection(payload: DatePayload, degrees: number, words: Words): Re
   const findings = findingsOf(payload);
   return {
     title: t('check.for_sitting', { sitting: mountain(sitting), facing: mountain(facing) }),
+    icon: 'home',
     lines: sittingChecks.map((check) => {
       const own = findings.filter((finding) => finding.check === check);
       const barred = own.some((finding) => finding.barred);
@@ -106,7 +108,7 @@ function rulersSection(payload: DatePayload, { t }: Words): ReportSection {
       term: 'lists',
     });
   }
-  return { title: t('check.for_day'), lines, steps: [], terms: [] };
+  return { title: t('check.for_day'), icon: 'sunny', lines, steps: [], terms: [] };
 }
 
 export function daySections(payload: DatePayload, words: Words): ReportSection[] {

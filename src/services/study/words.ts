@@ -3,7 +3,7 @@ import type { Moment } from '@/src/contract/study';
 import { around, formatDegrees } from '@/src/domain/bearings/angles';
 import { directionOf, wordingOf } from '@/src/domain/bearings/direction';
 import type { Mountain } from '@/src/domain/bearings/mountains';
-import { formatUtcOffset } from '@/src/domain/calendar/days';
+import { clockAt, formatUtcOffset } from '@/src/domain/calendar/days';
 import type { Pillar } from '@/src/domain/calendar/pillars';
 import { branchMountain, type DoubleMountain } from '@/src/domain/schools/doubleMountains';
 import { bearingText, type BearingText } from '../bearings/bearingText';
@@ -48,4 +48,8 @@ export function formatSector(centreDeg: number, widthDeg: number): string {
 
 export function formatMoment({ day, time, utcOffsetHours }: Moment): string {
   return time ? `${day} ${time} ${formatUtcOffset(utcOffsetHours)}` : day;
+}
+
+export function formatInstant(instant: number, utcOffsetHours: number): string {
+  return formatMoment({ ...clockAt(instant, utcOffsetHours), utcOffsetHours });
 }

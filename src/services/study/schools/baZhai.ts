@@ -61,6 +61,7 @@ function houseSection(sitting: Mountain, words: Words): ReportSection {
   return {
     ...directions,
     title: t('baZhai.house'),
+    icon: 'home',
     lines: [
       { label: t('terms.houseGua.name'), value: `${gua} ${sitting.trigram.palace}`, term: 'houseGua' },
       {
@@ -84,6 +85,7 @@ function personSection(person: Person, house: Trigram, words: Words): ReportSect
   return {
     ...directions,
     title: t('baZhai.person'),
+    icon: 'person',
     lines: [
       { label: t('terms.lifeGua.name'), value: `${values.gua} ${life.palace}`, term: 'lifeGua' },
       { label: t('baZhai.group'), value: t(`baZhai.life_group.${groupOf(life)}`), term: 'groups' },

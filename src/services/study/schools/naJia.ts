@@ -15,6 +15,7 @@ function heavenlySection(direction: Direction, { t, mountain, list }: Words): Re
   const starOf = ({ pinyin }: Mountain): string => t(`heavenly.${pinyin}`);
   return {
     title: t('naJia.heavenly.title'),
+    icon: 'sparkles',
     lines: ends.map((end) => {
       const honours = honoursOf(direction[end]).map((honour) => t(`honour.${honour}`));
       return {
@@ -39,6 +40,7 @@ function heavenlySection(direction: Direction, { t, mountain, list }: Words): Re
 function receivingSection(direction: Direction, { t, mountain, trigram }: Words): ReportSection {
   return {
     title: t('terms.naJia.name'),
+    icon: 'reorder-three',
     lines: ends.map((end) => ({
       label: `${t(end)} ${mountain(direction[end])}`,
       value: `${trigram(naJiaOf(direction[end]))} · ${t(`naJia.pure.${direction[end].sanHe}`)}`,
@@ -63,6 +65,7 @@ function starsSection(scheme: 'water' | 'hills', from: Mountain, words: Words): 
     .sort((a, b) => dipperStars.indexOf(a.star) - dipperStars.indexOf(b.star));
   return {
     title: t(`naJia.${scheme}.title`),
+    icon: scheme === 'water' ? 'water' : 'triangle',
     lines: [],
     table: {
       columns: [t('star_column'), t(`naJia.${scheme}.at`), t('teaching')],

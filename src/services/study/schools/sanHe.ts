@@ -17,6 +17,7 @@ const waterPairAt = (degrees: number): DoubleMountain => doubleMountainOf(mounta
 function platesSection({ facingDeg, sittingDeg }: Direction, { t, mountain }: Words): ReportSection {
   return {
     title: t('sanHe.plates.title'),
+    icon: 'disc',
     lines: [],
     table: {
       columns: [t('sanHe.plates.plate'), t('sitting'), t('facing')],
@@ -46,6 +47,7 @@ function divisionsSection(direction: Direction, words: Words): ReportSection {
   const { facing, division, leaning, voidLine } = direction;
   return {
     title: t('sanHe.divisions.title'),
+    icon: 'pie-chart',
     lines: [
       { label: t('terms.division.name'), value: divisionWordingOf(direction), term: 'division' },
       {
@@ -115,6 +117,7 @@ function stagesSection(direction: Direction, waterExitDeg: number | null, words:
 
   return {
     title: t('sanHe.stages.title'),
+    icon: 'water',
     lines: [
       { label: t(`sanHe.stages.frame_by.${by}`), value: t(`frame.${frame}`), term: 'frame' },
       staged(t('facing'), facing),
@@ -142,6 +145,7 @@ function avoidedSection(
   const springs = rules.yellowSpringsOf(facing).map(mountain);
   return {
     title: t('sanHe.avoided.title'),
+    icon: 'warning',
     lines: [
       { label: t('terms.baSha.name'), value: killing, verdict: 'unfavourable', term: 'baSha' },
       { label: t('terms.huangQuan.name'), value: list(springs), term: 'huangQuan' },
@@ -167,6 +171,7 @@ function hillsSection({ sittingDeg }: Direction, { t, mountain }: Words): Report
   const values = { sitting: mountain(sitting), element: t(`element.${rules.hillElementOf(sitting)}`) };
   return {
     title: t('sanHe.hills.title'),
+    icon: 'triangle',
     lines: [
       { label: t('sanHe.hills.sitting'), value: `${values.sitting} · ${values.element}`, term: 'boSha' },
     ],

@@ -17,7 +17,7 @@ export interface SchoolInputs {
 }
 
 export interface School<Payload extends ChartPayload = ChartPayload> {
-  icon: 'water' | 'grid' | 'home' | 'sparkles';
+  icon: ReportSection['icon'];
   paid?: PaidFeature;
   needsCalendar?(inputs: SchoolInputs): boolean;
   /** Null while something that the chart cannot do without is missing. */

@@ -82,6 +82,7 @@ function natalSection(payload: Payload, chart: rules.StarChart, words: Words): R
 
   return {
     title: t('xuanKong.natal'),
+    icon: 'grid',
     figure: { kind: 'palaces', period, palaces: SQUARE.map((palace) => palaceOf(chart, palace, words)) },
     lines: [
       {
@@ -122,6 +123,7 @@ function visitingSection({ visiting }: Payload, chart: rules.StarChart, words: W
 
   return {
     title: t('xuanKong.visiting.title'),
+    icon: 'calendar',
     lines: [
       { label: t('xuanKong.visiting.year', values), value: starName(annual), term: 'visiting' },
       { label: t('xuanKong.visiting.month', values), value: starName(monthly), term: 'visiting' },

@@ -1,0 +1,7 @@
+import type { ChartDraft } from '@/src/hooks/study/useChartDraft';
+import type { FacingEntry } from '@/src/hooks/study/useFacingEntry';
+
+export interface ChartProps {
+  draft: ChartDraft;
+  entry: FacingEntry;
+}

@@ -1,0 +1,26 @@
+import { useQuery } from '@tanstack/react-query';
+import type { Calendar } from '@/src/domain/calendar/calendar';
+import { CodedError } from '@/src/domain/errors';
+import type { ApiQuery } from '../useApi';
+import { useAccount } from '../useServices';
+
+function loadCalendar(): Promise<Calendar> {
+  return import('@/src/domain/calendar/almanac').catch((cause: unknown) =>
+    Promise.reject(new CodedError('common.not_loaded', {}, { cause })),
+  );
+}
+
+/** Loads the calendar library the first time that it is needed. */
+export function useCalendar(needed: boolean): ApiQuery<Calendar> {
+  const { data, isLoading, isFetching, error, refetch } = useQuery(
+    { queryKey: ['study.calendar'], queryFn: loadCalendar, enabled: needed, staleTime: 'static' },
+    useAccount().queries,
+  );
+  return {
+    data,
+    loading: isLoading,
+    fetching: isFetching,
+    error: needed ? error : null,
+    retry: () => refetch(),
+  };
+}
