@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { DialStage } from '@/src/components/compass/DialStage';
 import { DirectionFigures } from '@/src/components/compass/DirectionFigures';
 import { Headline } from '@/src/components/compass/Headline';
@@ -12,6 +12,8 @@ import { CalibrationNote, SensorNotices } from '@/src/components/compass/SensorN
 import { StanceChoices } from '@/src/components/compass/StanceChoices';
 import { TypedBearingSheet } from '@/src/components/compass/TypedBearingSheet';
 import { Button } from '@/src/components/ui/Button';
+import type { IconName } from '@/src/components/ui/Icon';
+import { Wrap } from '@/src/components/ui/Section';
 import type { Observation } from '@/src/domain/compass/reading';
 import { useCompass, type Compass } from '@/src/hooks/compass/useCompass';
 import { useDialLayout } from '@/src/hooks/compass/useDialLayout';
@@ -21,6 +23,8 @@ import type { ScreenProps } from '../navigation/params';
 import { Screen } from '../navigation/Screen';
 import { NorthRow } from './NorthRow';
 import { SaveReadingSheet } from './SaveReadingSheet';
+
+const ICONS_FIT_FROM = 350;
 
 interface ActionsProps {
   compass: Compass;
@@ -32,13 +36,15 @@ function Actions({ compass, onCamera, onSave }: ActionsProps): ReactNode {
   const { t } = useTranslation(['compass', 'common']);
   const { held, stance, setStance, lock, release } = compass;
   const hasReading = useAtomValue(useAccount().compass.statusAtom) === 'live' || held !== null;
+  const { width } = useWindowDimensions();
+  const ifRoom = (icon: IconName): IconName | undefined => (width >= ICONS_FIT_FROM ? icon : undefined);
   return (
     <View className="w-full gap-2">
       <StanceChoices bare value={stance} onChange={setStance} disabled={held?.source === 'typed'} />
-      <View className="flex-row flex-wrap gap-1 min-[340px]:gap-2">
+      <Wrap>
         <Button
           variant="secondary"
-          icon={held ? 'lock-open' : 'lock-closed'}
+          icon={ifRoom(held ? 'lock-open' : 'lock-closed')}
           label={t(held ? 'lock.release' : 'lock.take')}
           disabled={!hasReading}
           onPress={held ? release : lock}
@@ -46,7 +52,7 @@ function Actions({ compass, onCamera, onSave }: ActionsProps): ReactNode {
         />
         <Button
           variant="secondary"
-          icon="camera"
+          icon={ifRoom('camera')}
           label={t('camera.open')}
           onPress={onCamera}
           className="grow"
@@ -58,7 +64,7 @@ function Actions({ compass, onCamera, onSave }: ActionsProps): ReactNode {
           onPress={onSave}
           className="grow"
         />
-      </View>
+      </Wrap>
     </View>
   );
 }

@@ -124,6 +124,11 @@ test('a locked reading is saved to a new building as its facing, and can be corr
   await page.goto(`/buildings/${building.id}`);
   await row(page, /183\.0° magnetic.*Phone compass/).click();
   await button(page, 'Edit').click();
+  await choice(sheet(page), 'True').click();
+  await expect(field(sheet(page), 'Facing')).toHaveValue(
+    String(Math.round((183 + declinationDeg) * 10) / 10),
+  );
+  await choice(sheet(page), 'Magnetic').click();
   await field(sheet(page), 'Facing').fill('177');
   await field(sheet(page), 'Note').fill('Read again with a luopan');
   await button(sheet(page), 'Save').click();

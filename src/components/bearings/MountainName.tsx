@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import type { Mountain } from '@/src/domain/bearings/mountains';
 import { useBearingText } from '@/src/hooks/bearings/useBearingText';
 import { Serif } from './Serif';
 
 /** A mountain inside a `Text`, with its character in the dial's typeface. */
-export function MountainName({ mountain }: { mountain: Mountain }): ReactNode {
+export const MountainName = memo(function MountainName({ mountain }: { mountain: Mountain }): ReactNode {
   const text = useBearingText();
   return (
     <>
@@ -12,4 +12,4 @@ export function MountainName({ mountain }: { mountain: Mountain }): ReactNode {
       {text.mountain(mountain).replace(mountain.name, '')}
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text } from 'react-native';
 import { useSerif } from '@/src/hooks/compass/useSerif';
 
@@ -6,6 +6,6 @@ import { useSerif } from '@/src/hooks/compass/useSerif';
  * Sets a mountain, a division or a wording in the dial's typeface, inside a `Text`. The face is bold
  * already, and Android would swap it for the system's if asked for a bolder one.
  */
-export function Serif({ children }: { children: string }): ReactNode {
+export const Serif = memo(function Serif({ children }: { children: string }): ReactNode {
   return <Text style={{ fontFamily: useSerif(), fontWeight: 'normal' }}>{children}</Text>;
-}
+});

@@ -9,10 +9,13 @@ import { MountainName } from '../bearings/MountainName';
 import { Serif } from '../bearings/Serif';
 import { Figure } from '../ui/Figure';
 import { Wrap } from '../ui/Section';
-import { Text } from '../ui/Text';
+import { Text, type TextProps } from '../ui/Text';
 
-/** On a narrower phone the longest names would wrap, and the tiles would jump as the dial turns. */
-const FULL_SIZE_FROM = 385;
+/** The largest type in which the longest names do not wrap, so that the tiles keep still as the dial turns. */
+function variantAt(windowWidth: number): TextProps['variant'] {
+  if (windowWidth >= 385) return 'heading';
+  return windowWidth >= 360 ? 'title' : 'small';
+}
 
 interface DirectionFiguresProps {
   facing: Bearing | null;
@@ -23,19 +26,16 @@ interface DirectionFiguresProps {
 export function DirectionFigures({ facing, indicative }: DirectionFiguresProps): ReactNode {
   const { t } = useTranslation('compass');
   const text = useBearingText();
-  const isNarrow = useWindowDimensions().width < FULL_SIZE_FROM;
+  const { width } = useWindowDimensions();
   if (!facing) return null;
 
   const direction = directionOf(facing.degrees);
   const { division } = direction;
-  const fitted = (value: ReactNode): ReactNode =>
-    isNarrow ? (
-      <Text variant="small" weight="bold" ink="primary">
-        {value}
-      </Text>
-    ) : (
-      value
-    );
+  const fitted = (value: ReactNode): ReactNode => (
+    <Text variant={variantAt(width)} weight="bold" ink="primary">
+      {value}
+    </Text>
+  );
 
   return (
     <Wrap>

@@ -1,12 +1,13 @@
 import { useAtomValue, type Atom } from 'jotai';
-import type { ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 
 interface LiveProps<Value> {
   of: Atom<Value>;
   children(value: Value): ReactNode;
 }
 
-/** Draws a fast-changing value again without the screen around it. */
+/** Draws a fast-changing value again without the screen around it, and between the dial's frames. */
 export function Live<Value>({ of, children }: LiveProps<Value>): ReactNode {
-  return children(useAtomValue(of) as Value);
+  const value = useDeferredValue(useAtomValue(of) as Value);
+  return useMemo(() => children(value), [children, value]);
 }

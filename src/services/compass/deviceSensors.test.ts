@@ -6,7 +6,7 @@ import { headingOf } from '@/src/domain/compass/heading';
 import { cross, dot, plus, scaled } from '@/src/domain/compass/vectors';
 import { toDegrees, toRadians } from '@/src/domain/geodesy/angles';
 import { createCompassService } from '.';
-import { deviceSensors as phoneSensors, deviceSensors as browserSensors } from './deviceSensors';
+import { deviceSensors as phoneSensors } from './deviceSensors';
 
 const phone = vi.hoisted(() => {
   const sensor = () => ({
@@ -37,6 +37,8 @@ vi.mock('expo-location', () => ({
   getForegroundPermissionsAsync: async () => ({ granted: phone.heading.available }),
   watchHeadingAsync: async (listener) => phone.heading.addListener(listener),
 }));
+
+const { deviceSensors: browserSensors } = await import('./deviceSensors.web');
 
 const G = 9.80665;
 const [EAST, NORTH, UP] = [
