@@ -8,8 +8,10 @@ import { Choices } from '@/src/components/ui/Choices';
 import { FormSheet } from '@/src/components/ui/FormSheet';
 import { Notice } from '@/src/components/ui/Notice';
 import { Wrap } from '@/src/components/ui/Section';
+import { Text } from '@/src/components/ui/Text';
 import type { Bearing } from '@/src/contract/common';
 import type { SurveyPoint } from '@/src/contract/survey';
+import { inNorth } from '@/src/domain/bearings/bearing';
 import { isSameSite } from '@/src/domain/survey/origin';
 import { newPoint, nextName } from '@/src/domain/survey/revisions';
 import { savedPointsIn } from '@/src/domain/survey/savedPoints';
@@ -55,6 +57,7 @@ export function AxisSheet({ work, onClose }: { work: Stakeout; onClose(): void }
     ),
   );
   const axis = origin && facing && axisThrough(origin, facing, declination.degrees);
+  const onLuopan = axis?.facing.north === 'true' && inNorth(axis.facing, 'magnetic');
   const submit = useAction(async () => axis && work.setAxis(axis).then(onClose));
 
   return (
@@ -75,6 +78,7 @@ export function AxisSheet({ work, onClose }: { work: Stakeout; onClose(): void }
           label={t('axis.capture')}
           disabled={capture.disabled}
           onPress={capture.start}
+          className="grow"
         />
       </Wrap>
       {(!origin || capture.state.phase !== 'idle') && (
@@ -96,6 +100,11 @@ export function AxisSheet({ work, onClose }: { work: Stakeout; onClose(): void }
         value={facing}
         onChange={setFacing}
       />
+      {onLuopan && (
+        <Text variant="small" ink="secondary">
+          {t('axis.on_luopan', { summary: text.summary(onLuopan) })}
+        </Text>
+      )}
       <Choices label={t('axis.tolerance')} options={tolerances} value={toleranceM} onChange={setTolerance} />
     </FormSheet>
   );

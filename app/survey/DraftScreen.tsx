@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { BuildingPicker } from '@/src/components/projects/BuildingPicker';
 import { PlaceButton } from '@/src/components/projects/PlaceButton';
 import { DraftOffer } from '@/src/components/survey/DraftOffer';
-import { Button } from '@/src/components/ui/Button';
+import { SideButton } from '@/src/components/survey/FieldButtons';
 import { ListRow } from '@/src/components/ui/ListRow';
 import { withAxisOrigin } from '@/src/domain/survey/origin';
 import { recordsIn } from '@/src/domain/survey/site';
@@ -52,14 +52,12 @@ export function DraftScreen({ title, work, buttons, children }: DraftScreenProps
       buttons={
         <>
           {buttons}
-          <Button
-            variant="secondary"
+          <SideButton
             icon="checkmark"
             label={t('common:save')}
             disabled={empty || capture.running}
             busy={save.busy}
             onPress={save.run}
-            className="grow"
           />
         </>
       }

@@ -1,16 +1,15 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddCorner } from '@/src/components/survey/AddCorner';
-import { CaptureButton } from '@/src/components/survey/CaptureButton';
+import { CaptureButton, SideButton } from '@/src/components/survey/FieldButtons';
 import { MeasurementSketch } from '@/src/components/survey/MeasurementSketch';
 import { PointEditor } from '@/src/components/survey/PointEditor';
 import { CoordinateTable } from '@/src/components/survey/PointTables';
-import { ResultFigures } from '@/src/components/survey/ResultFigures';
-import { SegmentTable } from '@/src/components/survey/SegmentTable';
-import { Button } from '@/src/components/ui/Button';
+import { ResultFigures, SegmentFigures } from '@/src/components/survey/ResultFigures';
 import { Choices } from '@/src/components/ui/Choices';
 import type { RecordType } from '@/src/contract/survey';
 import { resultsOf } from '@/src/domain/survey/results';
+import { undoPoint } from '@/src/domain/survey/revisions';
 import { useChosenBuilding } from '@/src/hooks/projects/useChosen';
 import { useFieldWork } from '@/src/hooks/survey/useFieldWork';
 import { useSaved } from '@/src/hooks/useSaved';
@@ -37,13 +36,11 @@ export function MeasureScreen({ route }: ScreenProps<'Measure'>): ReactNode {
 
   const buttons = (
     <>
-      <Button
-        variant="secondary"
+      <SideButton
         icon="arrow-undo"
         label={t('measure.undo')}
         disabled={draft.points.length === 0 || capture.running || save.busy}
-        onPress={() => change(({ points }) => ({ points: points.slice(0, -1) })).catch(toast.error)}
-        className="grow"
+        onPress={() => change(undoPoint).catch(toast.error)}
       />
       <CaptureButton label={t('measure.capture')} capture={capture} disabled={save.busy} />
     </>
@@ -64,7 +61,7 @@ export function MeasureScreen({ route }: ScreenProps<'Measure'>): ReactNode {
         {(open) => <CoordinateTable points={results.points} onOpen={open} />}
       </PointEditor>
       <AddCorner measurement={draft} onRevise={change} />
-      <SegmentTable segments={results.segments} />
+      <SegmentFigures type={draft.type} results={results} />
     </DraftScreen>
   );
 }

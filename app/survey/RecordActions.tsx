@@ -59,7 +59,7 @@ export function RecordActions({ record }: { record: Row<'record'> }): ReactNode 
     await moveRecord(store, id, targetId);
     toast.success(t('record.moved', { name: store.rows.get('building', targetId)?.name }));
   });
-  const remove = useAction(async () => (await deleteRow('record', id, record.name)) && navigation.goBack());
+  const remove = useAction(() => deleteRow('record', id, record.name, navigation.goBack));
 
   return (
     <Section title={t('record.actions')}>

@@ -7,15 +7,14 @@ import { MeasurementSketch } from '@/src/components/survey/MeasurementSketch';
 import { PointPicker } from '@/src/components/survey/PointChooser';
 import { PointEditor } from '@/src/components/survey/PointEditor';
 import { CoordinateTable, QualityTable, StakeTable } from '@/src/components/survey/PointTables';
-import { ResultFigures } from '@/src/components/survey/ResultFigures';
-import { SegmentTable } from '@/src/components/survey/SegmentTable';
+import { ResultFigures, SegmentFigures } from '@/src/components/survey/ResultFigures';
 import { Button, IconButton } from '@/src/components/ui/Button';
 import { Section } from '@/src/components/ui/Section';
 import { Text } from '@/src/components/ui/Text';
 import type { Row } from '@/src/contract/rows';
 import { checkResultsOf } from '@/src/domain/survey/checks';
 import { withAxisOrigin } from '@/src/domain/survey/origin';
-import { resultsOf } from '@/src/domain/survey/results';
+import { placePoints, resultsOf } from '@/src/domain/survey/results';
 import type { Revision } from '@/src/domain/survey/revisions';
 import { formatPosition } from '@/src/domain/survey/units';
 import { formatMinute } from '@/src/domain/text/dates';
@@ -44,6 +43,7 @@ function RecordDetail({
   const [sheet, setSheet] = useState<'rename' | 'walk' | null>(null);
   const results = useMemo(() => resultsOf(record, origin), [record, origin]);
   const { id, axis } = record;
+  const allPoints = axis ? [...placePoints([axis.origin], origin), ...results.points] : results.points;
   const revise = (revision: Revision): Promise<void> => reviseRecord(store, id, revision);
 
   const footer = (
@@ -80,7 +80,7 @@ function RecordDetail({
             )}
             <CheckTable results={checkResultsOf(record)} onOpen={open} />
             <Section title={t('table.points')}>
-              <CoordinateTable points={results.points} onOpen={open} />
+              <CoordinateTable points={allPoints} onOpen={open} />
               {origin && (
                 <Text variant="caption" ink="secondary" selectable>
                   {t('record.origin', { position: formatPosition(origin) })}
@@ -89,12 +89,12 @@ function RecordDetail({
               {!axis && <AddCorner measurement={record} onRevise={revise} />}
             </Section>
             <Section title={t('table.quality')}>
-              <QualityTable points={results.points} onOpen={open} />
+              <QualityTable points={allPoints} onOpen={open} />
             </Section>
           </>
         )}
       </PointEditor>
-      <SegmentTable segments={results.segments} />
+      <SegmentFigures type={record.type} results={results} />
       <RecordActions record={record} />
       {sheet === 'rename' && <RenameSheet record={record} onClose={() => setSheet(null)} />}
       {sheet === 'walk' && (

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AxisRow } from '@/src/components/survey/AxisRow';
-import { CaptureButton } from '@/src/components/survey/CaptureButton';
+import { CaptureButton } from '@/src/components/survey/FieldButtons';
 import { Guide } from '@/src/components/survey/Guide';
 import { PointEditor } from '@/src/components/survey/PointEditor';
 import { StakeTable } from '@/src/components/survey/PointTables';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatLength } from '@/src/components/rtk/units';
-import { CaptureButton } from '@/src/components/survey/CaptureButton';
+import { CaptureButton } from '@/src/components/survey/FieldButtons';
 import { CheckTable } from '@/src/components/survey/CheckTable';
 import { Guide } from '@/src/components/survey/Guide';
 import { PointEditor } from '@/src/components/survey/PointEditor';

@@ -64,6 +64,7 @@ test("a stake goes in on the building's axis, and is checked later", async ({ pa
   await expect(shown(page, 'Move right 3.0 cm')).toBeVisible();
   await expect(shown(page, 'Move forward 4.0 cm')).toBeVisible();
   await button(page, 'Capture check').click();
+  await expect(shown(page, '5.0 cm from the original')).toBeVisible();
   await expect(tableRows(page, 'Checks').getByRole('cell')).toHaveText([
     /^C1/,
     'S1',

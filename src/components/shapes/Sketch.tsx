@@ -51,25 +51,18 @@ interface SketchProps extends DrawingProps {
   label: string;
   height: number;
   margin?: number;
-  /** Places to keep in view besides the shapes. */
-  alsoShows?: readonly Planar[];
+  /** What to fit in view, in place of all the shapes. */
+  focus?: readonly Planar[];
   /** Views to lay over the drawing. */
   children?(view: Viewport): ReactNode;
 }
 
 /** Shapes on squared paper, north up. */
-export function Sketch({
-  label,
-  height,
-  margin = 28,
-  alsoShows,
-  children,
-  ...drawing
-}: SketchProps): ReactNode {
+export function Sketch({ label, height, margin = 28, focus, children, ...drawing }: SketchProps): ReactNode {
   const [width, setWidth] = useState(0);
   const view = useMemo(
-    () => fitViewport([...verticesOf(drawing.shapes), ...(alsoShows ?? [])], { width, height, margin }),
-    [drawing.shapes, alsoShows, width, height, margin],
+    () => fitViewport(focus ?? verticesOf(drawing.shapes), { width, height, margin }),
+    [drawing.shapes, focus, width, height, margin],
   );
   return (
     <Panel>

@@ -4,7 +4,9 @@ import { Text, type TextProps } from 'react-native-svg';
 import type { Spot } from '@/src/domain/shapes/viewport';
 
 /** A browser would draw SVG text in its serif. */
-const fontFamily = Platform.select({ web: 'system-ui, sans-serif' });
+const fontFamily = Platform.select({
+  web: '-apple-system, BlinkMacSystemFont, Segoe UI, Roboto, sans-serif',
+});
 
 type SketchTextProps = Spot & Omit<TextProps, keyof Spot | 'fontSize'> & { fontSize?: number };
 

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Construction, Measurement, SurveyPoint } from '@/src/contract/survey';
 import { horizontalDistance } from '@/src/domain/geodesy/lines';
-import { construct } from '@/src/domain/survey/construction';
+import { construct, type Corner, type Solved } from '@/src/domain/survey/construction';
 import { LONGEST_TAPE_M, SHORTEST_BASE_M } from '@/src/domain/survey/limits';
 import { addPoint, newPoint, type Revision } from '@/src/domain/survey/revisions';
 import { isCaptured } from '@/src/domain/survey/savedPoints';
@@ -39,6 +39,7 @@ export function ConstructSheet({
 }: ConstructSheetProps): ReactNode {
   const { t } = useTranslation(['survey', 'common']);
   const [id] = useState(useAccount().newId);
+  const [capturedAt] = useState(() => new Date().toISOString());
   const pair = usePointPair<Construction['side']>(base);
   const { from, to, side } = pair;
   const [method, setMethod] = useState<Construction['method']>('distances');
@@ -47,11 +48,14 @@ export function ConstructSheet({
   const [leaveOut, setLeaveOut] = useState(false);
 
   const fromIds: [string, string] = [from.id, to.id];
-  const solved =
+
+  const solveFor = (chosen: Construction['side']): Solved<Corner> | null =>
     first === null || second === null
       ? null
-      : construct(points, { method, fromIds, lengthsM: [first, second], side: side ?? 'right' });
-  const corner = side && solved?.ok ? solved.value : null;
+      : construct(points, { method, fromIds, lengthsM: [first, second], side: chosen }, capturedAt);
+  const cornerOn = (chosen: Construction['side']): Corner | null => solveFor(chosen)?.value ?? null;
+  const problem = solveFor('right')?.problem;
+  const corner = side && cornerOn(side);
   const submit = useAction(async () => {
     if (corner) await onRevise(addPoint(corner, id, leaveOut ? fromIds : []));
     onClose();
@@ -96,10 +100,10 @@ export function ConstructSheet({
           onChange={setSecond}
         />
       </Wrap>
-      {solved && !solved.ok && (
+      {problem && (
         <Notice
           tone="warning"
-          text={t(`problems.${solved.problem}`, {
+          text={t(`problems.${problem}`, {
             ...names,
             base: formatMetres(horizontalDistance(from, to)),
             least: SHORTEST_BASE_M,
@@ -112,6 +116,7 @@ export function ConstructSheet({
         to={to}
         around={corner ? [...points, newPoint(corner, id, '+')] : points}
         sides={sides}
+        placeOn={cornerOn}
         value={side}
         onChange={pair.setSide}
       />

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { legsOf, type Guidance, type Target } from '@/src/domain/survey/guidance';
-import { formatCentimetres, formatMetres, NO_VALUE } from '@/src/domain/survey/units';
+import { formatCentimetres, formatMetres } from '@/src/domain/survey/units';
 import { useBearingText } from '@/src/hooks/bearings/useBearingText';
-import { useGuidance } from '@/src/hooks/survey/useGuidance';
+import { useGuidance, useGuidanceValue, type LiveGuidance } from '@/src/hooks/survey/useGuidance';
 import { useSurveyText } from '@/src/hooks/survey/useSurveyText';
 import { useSaved } from '@/src/hooks/useSaved';
 import { toleranceSlot } from '@/src/services/survey/slots';
@@ -11,50 +11,37 @@ import { Figure } from '../ui/Figure';
 import { Wrap } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { Instruction } from './Instruction';
+import { LiveText } from './LiveText';
 import { TargetView } from './TargetView';
 
 /** A position that is not fixed is good to decimetres at best, so it never shows centimetres. */
 const roughly = (metres: number): string => `≈ ${formatMetres(metres, 1)}`;
 
-function OffsetFigures({ kind, guidance }: { kind: Target['kind']; guidance: Guidance | null }): ReactNode {
+function OffsetFigures({ kind, live }: { kind: Target['kind']; live: LiveGuidance }): ReactNode {
   const { t } = useTranslation('survey');
   const text = useSurveyText();
-  const fixed = guidance?.trust === 'fixed';
+  const fixed = useGuidanceValue(live, ({ trust }) => trust === 'fixed');
   const format = fixed ? formatCentimetres : roughly;
-  const [across, along] = guidance
-    ? legsOf(kind, guidance.offsets).map((leg) => text.offset(leg, format))
-    : [];
-  const chainage = guidance && kind === 'axis' ? format(guidance.offsets.alongM) : along;
+  const across = ({ offsets }: Guidance): string => text.offset(legsOf(kind, offsets).across, format);
+  const along = ({ offsets }: Guidance): string =>
+    kind === 'axis' ? format(offsets.alongM) : text.offset(legsOf(kind, offsets).along, format);
   const look = {
     ink: fixed ? 'primary' : 'secondary',
-    detail: guidance && !fixed ? t('guide.not_fixed') : undefined,
+    detail: fixed === false ? t('guide.not_fixed') : undefined,
   } as const;
   return (
     <Wrap>
       <Figure
         {...look}
         label={t(kind === 'point' ? 'guide.east_west' : 'guide.offset')}
-        value={across ?? NO_VALUE}
+        value={<LiveText live={live} of={across} />}
       />
       <Figure
         {...look}
         label={t(kind === 'point' ? 'guide.north_south' : 'guide.along')}
-        value={chainage ?? NO_VALUE}
+        value={<LiveText live={live} of={along} />}
       />
     </Wrap>
-  );
-}
-
-/** The only part of the screen that an epoch draws again. */
-function LiveGuide({ target }: { target: Target }): ReactNode {
-  const [toleranceM] = useSaved(toleranceSlot);
-  const guidance = useGuidance(target, toleranceM);
-  return (
-    <>
-      <TargetView kind={target.kind} toleranceM={toleranceM} guidance={guidance} />
-      <Instruction kind={target.kind} guidance={guidance} />
-      <OffsetFigures kind={target.kind} guidance={guidance} />
-    </>
   );
 }
 
@@ -62,11 +49,16 @@ function LiveGuide({ target }: { target: Target }): ReactNode {
 export function Guide({ target }: { target: Target }): ReactNode {
   const { t } = useTranslation('survey');
   const bearing = useBearingText().bearing({ degrees: target.azimuthDeg, north: 'true' });
+  const [toleranceM] = useSaved(toleranceSlot);
+  const live = useGuidance(target, toleranceM);
+  const { kind } = target;
   return (
     <>
-      <LiveGuide target={target} />
+      <TargetView kind={kind} toleranceM={toleranceM} live={live} />
+      <Instruction kind={kind} live={live} />
+      <OffsetFigures kind={kind} live={live} />
       <Text variant="caption" ink="secondary" className="text-center">
-        {target.kind === 'point' ? t('guide.north_up') : t('guide.which_way', { bearing })}
+        {kind === 'point' ? t('guide.north_up') : t('guide.which_way', { bearing })}
       </Text>
     </>
   );

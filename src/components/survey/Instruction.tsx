@@ -1,11 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { movesFor, type Guidance, type Target, type Way } from '@/src/domain/survey/guidance';
+import { movesFor, type Guidance, type Leg, type Target, type Way } from '@/src/domain/survey/guidance';
+import { useGuidanceValue, type LiveGuidance } from '@/src/hooks/survey/useGuidance';
 import { formatLength } from '../rtk/units';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { tones, type Tone } from '../ui/tones';
+import { LiveText } from './LiveText';
+
+const SMALLEST_MOVE_M = 0.005;
 
 const arrows: Record<Way, IconName> = {
   left: 'arrow-back',
@@ -18,50 +22,63 @@ const arrows: Record<Way, IconName> = {
   south: 'arrow-down',
 };
 
-function Banner({ tone, lines }: { tone: Tone; lines: [IconName, string][] }): ReactNode {
-  const { fill, ink } = tones[tone];
+const notes = {
+  no_position: { tone: 'neutral', icon: 'locate' },
+  float: { tone: 'danger', icon: 'warning' },
+  stale: { tone: 'danger', icon: 'warning' },
+  on_axis: { tone: 'success', icon: 'checkmark-circle' },
+  on_point: { tone: 'success', icon: 'checkmark-circle' },
+} as const;
+
+function Line({ tone, icon, children }: { tone: Tone; icon: IconName; children: ReactNode }): ReactNode {
+  const { ink } = tones[tone];
   return (
-    <View className={`min-h-16 items-center justify-center rounded-lg px-3 py-2 ${fill}`}>
-      {lines.map(([icon, text], at) => (
-        <View key={at} className="max-w-full flex-row items-center gap-2">
-          <Icon name={icon} size={26} ink={ink} />
-          <Text
-            variant={tone === 'warning' || tone === 'success' ? 'page' : 'title'}
-            ink={ink}
-            numeric
-            className="shrink"
-          >
-            {text}
-          </Text>
-        </View>
-      ))}
+    <View className="max-w-full flex-row items-center gap-2">
+      <Icon name={icon} size={26} ink={ink} />
+      <Text
+        variant={tone === 'warning' || tone === 'success' ? 'page' : 'title'}
+        ink={ink}
+        numeric
+        className="shrink"
+      >
+        {children}
+      </Text>
     </View>
   );
 }
 
-/** What to do next, large enough to read at arm's length. Only a fixed position gets a move. */
-export function Instruction({
-  kind,
-  guidance,
-}: {
-  kind: Target['kind'];
-  guidance: Guidance | null;
-}): ReactNode {
+function Move({ live, of }: { live: LiveGuidance; of(guidance: Guidance): Leg }): ReactNode {
   const { t } = useTranslation('survey');
-  if (!guidance) return <Banner tone="neutral" lines={[['locate', t('guide.no_position')]]} />;
-  if (guidance.trust !== 'fixed')
-    return <Banner tone="danger" lines={[['warning', t(`guide.${guidance.trust}`)]]} />;
-  if (guidance.onTarget) {
-    return (
-      <Banner
-        tone="success"
-        lines={[['checkmark-circle', t(kind === 'axis' ? 'guide.on_axis' : 'guide.on_point')]]}
-      />
-    );
-  }
-  const lines = movesFor(kind, guidance.miss).map(({ way, distanceM }): [IconName, string] => [
-    arrows[way],
-    t('guide.move', { way: t(`ways.${way}`), length: formatLength(distanceM) }),
-  ]);
-  return <Banner tone="warning" lines={lines} />;
+  const way = useGuidanceValue(live, (guidance) =>
+    of(guidance).distanceM < SMALLEST_MOVE_M ? null : of(guidance).way,
+  );
+  return (
+    way && (
+      <Line tone="warning" icon={arrows[way]}>
+        {t('guide.move', { way: t(`ways.${way}`) })}{' '}
+        <LiveText live={live} of={(guidance) => formatLength(of(guidance).distanceM)} />
+      </Line>
+    )
+  );
+}
+
+/** What to do next, large enough to read at arm's length. Only a fixed position gets a move. */
+export function Instruction({ kind, live }: { kind: Target['kind']; live: LiveGuidance }): ReactNode {
+  const { t } = useTranslation('survey');
+  const arrival = kind === 'axis' ? 'on_axis' : 'on_point';
+  const state =
+    useGuidanceValue(live, ({ onTarget, trust }) => (onTarget ? arrival : trust)) ?? 'no_position';
+  const { fill } = tones[state === 'fixed' ? 'warning' : notes[state].tone];
+  return (
+    <View className={`min-h-16 items-center justify-center rounded-lg px-3 py-2 ${fill}`}>
+      {state === 'fixed' ? (
+        <>
+          <Move live={live} of={({ miss }) => movesFor(kind, miss).across} />
+          <Move live={live} of={({ miss }) => movesFor(kind, miss).along} />
+        </>
+      ) : (
+        <Line {...notes[state]}>{t(`guide.${state}`)}</Line>
+      )}
+    </View>
+  );
 }

@@ -32,6 +32,13 @@ function PoleRing({ view, origin }: { view: Viewport; origin: Position }): React
   );
 }
 
+function withOriginMarked(measurement: Measurement): Measurement {
+  const { axis, points } = measurement;
+  return axis
+    ? { ...measurement, points: [{ ...axis.origin, name: '•', referenceOnly: true }, ...points] }
+    : measurement;
+}
+
 interface MeasurementSketchProps {
   measurement: Measurement;
   projectOrigin: Position | null;
@@ -43,7 +50,10 @@ export function MeasurementSketch({ measurement, projectOrigin, live }: Measurem
   const { t } = useTranslation('survey');
   const height = useIsWide() ? 320 : 200;
   const origin = originFor(measurement, projectOrigin);
-  const shapes = useMemo(() => unfiledShapes(measurement, projectOrigin), [measurement, projectOrigin]);
+  const shapes = useMemo(
+    () => unfiledShapes(withOriginMarked(measurement), projectOrigin),
+    [measurement, projectOrigin],
+  );
   const count = measurement.points.length;
 
   return (

@@ -1,4 +1,5 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
+import { withAxisOrigin } from '@/src/domain/survey/origin';
 import { PointSheet } from './PointSheet';
 
 interface PointEditorProps extends Omit<ComponentProps<typeof PointSheet>, 'point' | 'onClose'> {
@@ -8,8 +9,8 @@ interface PointEditorProps extends Omit<ComponentProps<typeof PointSheet>, 'poin
 /** Lets the tables inside it open a point or a check in a sheet. */
 export function PointEditor({ children, ...sheet }: PointEditorProps): ReactNode {
   const [openId, setOpenId] = useState<string>();
-  const { points, checks } = sheet.measurement;
-  const point = [...points, ...checks].find(({ id }) => id === openId);
+  const { measurement } = sheet;
+  const point = [...withAxisOrigin(measurement), ...measurement.checks].find(({ id }) => id === openId);
   return (
     <>
       {children(setOpenId)}

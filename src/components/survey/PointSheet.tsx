@@ -48,7 +48,7 @@ function OrderStepper({
 
 interface PointSheetProps {
   measurement: Measurement;
-  /** One of its points or checks. */
+  /** One of its points or checks, or the origin of its axis. */
   point: SurveyPoint;
   /** A saved record keeps at least one point. */
   keepsLast?: boolean;
@@ -57,7 +57,7 @@ interface PointSheetProps {
 }
 
 export function PointSheet({
-  measurement: { type, points },
+  measurement: { type, points, checks },
   point,
   keepsLast,
   onRevise,
@@ -71,8 +71,9 @@ export function PointSheet({
     poleForAll: false,
   });
   const [choices, setChoices] = useState(initial);
-  const isCheck = initial.index < 0;
-  const hasSiblings = !isCheck && points.length > 1;
+  const listed = initial.index >= 0;
+  const hasSiblings = listed && points.length > 1;
+  const removable = listed ? hasSiblings || !keepsLast : checks.some(({ id }) => id === point.id);
 
   const { control, formState, submit } = useContractForm({
     schema: ({ pointSchema }) => pointSchema.pick({ name: true, poleHeightM: true }),
@@ -134,7 +135,7 @@ export function PointSheet({
         />
       )}
       <PointFacts point={point} points={points} />
-      {(isCheck || hasSiblings || !keepsLast) && (
+      {removable && (
         <Button
           variant="danger"
           icon="trash"

@@ -7,7 +7,8 @@ import { formatArea, formatMetres, NO_VALUE, shortName } from '@/src/domain/surv
 import { useSurveyText } from '@/src/hooks/survey/useSurveyText';
 import { Figure } from '../ui/Figure';
 import { Notice } from '../ui/Notice';
-import { Wrap } from '../ui/Section';
+import { Section, Wrap } from '../ui/Section';
+import { SegmentTable } from './SegmentTable';
 
 const orNone = (value: number | null | undefined, format: (value: number) => string): string =>
   typeof value === 'number' ? format(value) : NO_VALUE;
@@ -39,10 +40,15 @@ function AreaFigure({ results: { areaM2, selfCrossing } }: { results: Results })
   );
 }
 
-export function ResultFigures({ type, results }: { type: RecordType; results: Results }): ReactNode {
+interface FiguresProps {
+  type: RecordType;
+  results: Results;
+}
+
+export function ResultFigures({ type, results }: FiguresProps): ReactNode {
   const { t } = useTranslation('survey');
   const text = useSurveyText();
-  const { segments, lengthM, heightRange } = results;
+  const { segments, lengthM } = results;
   const [first] = segments;
   if (type === 'point' && !first) return null;
 
@@ -75,11 +81,27 @@ export function ResultFigures({ type, results }: { type: RecordType; results: Re
         )}
         <HeightFigure label={`${t('results.rise')} ${span}`} rise={first?.rise} />
         <Figure label={`${t('table.slope')} ${span}`} value={first ? text.slope(first.slopeDeg) : NO_VALUE} />
-        {type === 'line' && segments.length > 1 && (
-          <Figure label={t('results.total_length')} value={orNone(lengthM, formatMetres)} />
-        )}
-        {heightRange && <HeightFigure label={t('results.range')} rise={heightRange} />}
       </Wrap>
     </>
+  );
+}
+
+/** What a third point adds: figures over all the points, and those of each segment. */
+export function SegmentFigures({
+  type,
+  results: { segments, lengthM, heightRange },
+}: FiguresProps): ReactNode {
+  const { t } = useTranslation('survey');
+  if (!heightRange) return null;
+  return (
+    <Section title={t('table.segments')}>
+      <SegmentTable segments={segments} />
+      <Wrap>
+        {type === 'line' && (
+          <Figure label={t('results.total_length')} value={orNone(lengthM, formatMetres)} />
+        )}
+        <HeightFigure label={t('results.range')} rise={heightRange} />
+      </Wrap>
+    </Section>
   );
 }

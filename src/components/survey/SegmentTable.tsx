@@ -4,15 +4,12 @@ import { formatDegrees } from '@/src/domain/bearings/angles';
 import type { Segment } from '@/src/domain/survey/results';
 import { formatMetres, NO_VALUE } from '@/src/domain/survey/units';
 import { useSurveyText } from '@/src/hooks/survey/useSurveyText';
-import { Section } from '../ui/Section';
 import type { Column } from '../ui/Table';
 import { LongTable } from './LongTable';
 
-/** Each segment's figures, once there is more than one. */
 export function SegmentTable({ segments }: { segments: Segment[] }): ReactNode {
   const { t } = useTranslation('survey');
   const text = useSurveyText();
-  if (segments.length < 2) return null;
 
   const ellipsoidal: Column<Segment> = {
     title: 'Δh',
@@ -40,13 +37,6 @@ export function SegmentTable({ segments }: { segments: Segment[] }): ReactNode {
   ];
 
   return (
-    <Section title={t('table.segments')}>
-      <LongTable
-        label={t('table.segments')}
-        columns={columns}
-        items={segments}
-        keyOf={({ from }) => from.id}
-      />
-    </Section>
+    <LongTable label={t('table.segments')} columns={columns} items={segments} keyOf={({ from }) => from.id} />
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { Position } from '@/src/contract/common';
 import type { SurveyPoint } from '@/src/contract/survey';
 import { tangentPlaneAt } from '@/src/domain/geodesy/enu';
-import { fromOffsets, PLANE_ORIGIN, planarAzimuth } from '@/src/domain/geodesy/plane';
+import { fromOffsets, PLANE_ORIGIN, planarAzimuth, type Planar } from '@/src/domain/geodesy/plane';
 import { unfiledShapes } from '@/src/domain/shapes/recordShapes';
 import type { Viewport } from '@/src/domain/shapes/viewport';
 import { sideTurns, type Side } from '@/src/domain/survey/facing';
@@ -24,6 +25,8 @@ interface SideSketchProps<Offered extends Side> {
   /** Points to draw in grey, which help to tell one side from the other. */
   around: readonly SurveyPoint[];
   sides: readonly Offered[];
+  /** Where a side leads, once that is known. Its arrow then stands beyond that place. */
+  placeOn?(side: Offered): Position | null;
   value: Offered | null;
   onChange(side: Offered): void;
 }
@@ -35,6 +38,7 @@ export function SideSketch<Offered extends Side>({
   to,
   around,
   sides,
+  placeOn,
   value,
   onChange,
 }: SideSketchProps<Offered>): ReactNode {
@@ -42,11 +46,17 @@ export function SideSketch<Offered extends Side>({
   const others = around.filter(({ id }) => id !== from.id && id !== to.id);
   const points = [...others, from, to].map((point, at) => ({ ...point, referenceOnly: at < others.length }));
   const shapes = unfiledShapes({ type: 'line', points, checks: [], axis: null }, from);
-  const end = tangentPlaneAt(from).toEnu(to);
+  const plane = tangentPlaneAt(from);
+  const end = plane.toEnu(to);
+
+  function anchorOf(side: Offered): Planar {
+    const place = placeOn?.(side);
+    return place ? plane.toEnu(place) : { e: end.e * fractionAlong[side], n: end.n * fractionAlong[side] };
+  }
 
   function drawSide(view: Viewport, side: Offered): ReactNode {
     const azimuthDeg = planarAzimuth(PLANE_ORIGIN, end) + sideTurns[side];
-    const { x, y } = view.toSpot({ e: end.e * fractionAlong[side], n: end.n * fractionAlong[side] });
+    const { x, y } = view.toSpot(anchorOf(side));
     const step = fromOffsets({ alongM: STAND_OFF, rightM: 0 }, azimuthDeg);
     const chosen = side === value;
     return (
@@ -70,9 +80,12 @@ export function SideSketch<Offered extends Side>({
     <Field label={label}>
       <Sketch
         label={t('sketch', { count: points.length })}
-        height={240}
+        height={260}
         margin={STAND_OFF + BUTTON / 2 + 4}
         shapes={shapes}
+        focus={
+          sides.some((side) => placeOn?.(side)) ? [PLANE_ORIGIN, end, ...sides.map(anchorOf)] : undefined
+        }
       >
         {(view) => (
           <View role="radiogroup" aria-label={label} className="absolute inset-0">

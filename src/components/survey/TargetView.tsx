@@ -2,15 +2,15 @@ import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
-import { toDegrees } from '@/src/domain/geodesy/angles';
-import { RING_COUNT, type Guidance, type Target } from '@/src/domain/survey/guidance';
+import { RING_COUNT, type Target } from '@/src/domain/survey/guidance';
+import { useGuidanceValue, type LiveGuidance } from '@/src/hooks/survey/useGuidance';
 import { useTheme } from '@/src/hooks/useTheme';
 import { SketchText } from '../shapes/SketchText';
 import { Panel } from '../ui/Panel';
+import { PoleMarker } from './PoleMarker';
 
 const RESTING_RING_M = 0.1;
 const MARGIN = 22;
-const HALO = 14;
 const rings = Array.from({ length: RING_COUNT }, (_, at) => at + 1);
 
 interface Frame {
@@ -24,20 +24,6 @@ interface Frame {
 interface Aim {
   kind: Target['kind'];
   toleranceM: number;
-}
-
-function Canvas({
-  width,
-  height,
-  children,
-}: Pick<Frame, 'width' | 'height'> & { children: ReactNode }): ReactNode {
-  return (
-    <View className="absolute inset-0">
-      <Svg width={width} height={height} viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}>
-        {children}
-      </Svg>
-    </View>
-  );
 }
 
 function ringLabel(ring: number, ringM: number): string {
@@ -60,7 +46,7 @@ const Backdrop = memo(function Backdrop({
   const top = -height / 2;
   const [left, right] = kind === 'point' ? (['west', 'east'] as const) : (['left', 'right'] as const);
   return (
-    <Canvas width={width} height={height}>
+    <Svg width={width} height={height} viewBox={`${-width / 2} ${top} ${width} ${height}`}>
       <G fill={colours.primary} fillOpacity={0.14}>
         {kind === 'axis' ? (
           <Rect x={-tolerance} y={top} width={2 * tolerance} height={height} />
@@ -88,58 +74,32 @@ const Backdrop = memo(function Backdrop({
       <SketchText x={width / 2 - 12} y={top + 18} textAnchor="end" fill={colours.secondary}>
         {`${t(`ways.${right}`)} →`}
       </SketchText>
-    </Canvas>
+    </Svg>
   );
 });
 
-/** The pole, hollow unless it is fixed, and an arrow from it to the target. */
-function Pole({
-  guidance: { miss, trust, onTarget },
-  gap,
-  ringM,
-  ...size
-}: Frame & { guidance: Guidance }): ReactNode {
-  const { colours } = useTheme();
-  const away = (Math.hypot(miss.alongM, miss.rightM) / ringM) * gap;
-  const fixed = trust === 'fixed';
-  const ink = onTarget ? colours.success : fixed ? colours.position : colours.secondary;
-  return (
-    <Canvas {...size}>
-      <G transform={`rotate(${toDegrees(Math.atan2(-miss.alongM, miss.rightM)).toFixed(2)})`}>
-        {fixed && !onTarget && away > 2.5 * HALO && (
-          <Path
-            d={`M${away - HALO} 0H8m10 -7l-10 7l10 7`}
-            fill="none"
-            stroke={colours.warning}
-            strokeWidth={3}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          />
-        )}
-        <Circle cx={away} r={HALO} fill={ink} fillOpacity={0.22} />
-        <Circle
-          cx={away}
-          r={7}
-          fill={fixed ? ink : colours.surface}
-          stroke={fixed ? colours.surface : ink}
-          strokeWidth={2}
-        />
-      </G>
-    </Canvas>
-  );
-}
-
 /** The target from above, with its direction up the screen. */
-export function TargetView({ guidance, ...aim }: Aim & { guidance: Guidance | null }): ReactNode {
+export function TargetView({ live, ...aim }: Aim & { live: LiveGuidance }): ReactNode {
+  const { t } = useTranslation('survey');
   const [width, setWidth] = useState(0);
   const height = Math.round(Math.min(420, Math.max(170, useWindowDimensions().height - 510)));
   const gap = (Math.min(width, height) / 2 - MARGIN) / RING_COUNT;
-  const frame = { width, height, gap, ringM: guidance?.ringM ?? RESTING_RING_M };
+  const ringM = useGuidanceValue(live, (guidance) => guidance.ringM) ?? RESTING_RING_M;
   return (
-    <Panel aria-hidden>
-      <View style={{ height }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-        {gap > 0 && <Backdrop {...frame} {...aim} />}
-        {gap > 0 && guidance && <Pole {...frame} guidance={guidance} />}
+    <Panel>
+      <View
+        accessible
+        role="img"
+        aria-label={t('guide.view')}
+        style={{ height }}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      >
+        {gap > 0 && (
+          <View className="absolute inset-0 items-center justify-center">
+            <Backdrop width={width} height={height} gap={gap} ringM={ringM} {...aim} />
+            <PoleMarker live={live} gap={gap} />
+          </View>
+        )}
       </View>
     </Panel>
   );

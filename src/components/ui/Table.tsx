@@ -47,6 +47,8 @@ function Row({ onPress, children }: { onPress?(): void; children: ReactNode }): 
   );
 }
 
+const aligned = ({ numeric }: { numeric?: boolean }): string => `max-w-full ${numeric ? 'text-right' : ''}`;
+
 /** For tens of rows. It scrolls sideways when its columns do not fit. */
 export function Table<Item>({ label, columns, items, keyOf, onRowPress }: TableProps<Item>): ReactNode {
   const { fontScale } = useWindowDimensions();
@@ -65,7 +67,7 @@ export function Table<Item>({ label, columns, items, keyOf, onRowPress }: TableP
           <View role="row" className="flex-row items-center bg-tint px-1.5">
             {columns.map((column) => (
               <View key={column.title} role="columnheader" className="px-1.5 py-2" style={sized(column)}>
-                <Text variant="small" weight="semibold" ink="primary" className="max-w-full">
+                <Text variant="small" weight="semibold" ink="primary" className={aligned(column)}>
                   {column.title}
                 </Text>
               </View>
@@ -80,7 +82,7 @@ export function Table<Item>({ label, columns, items, keyOf, onRowPress }: TableP
                     {typeof cell === 'object' ? (
                       cell
                     ) : (
-                      <Text variant="small" numeric={column.numeric} className="max-w-full">
+                      <Text variant="small" numeric={column.numeric} className={aligned(column)}>
                         {cell}
                       </Text>
                     )}

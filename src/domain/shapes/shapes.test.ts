@@ -90,3 +90,12 @@ test('lengths are written outside the outline, whichever way it runs', () => {
 test('steps are 1, 2 or 5 times a power of ten', () => {
   expect([0.011, 0.5, 1, 2.1, 70].map(roundStep)).toEqual([0.02, 0.5, 1, 5, 100]);
 });
+
+test('a length that would leave the view is written inside the outline', () => {
+  const vertices = SQUARE.map(([e, n]) => ({ e: 2 * e, n }));
+  const labels = edgeLabels(fitViewport(vertices, { width: 300, height: 200, margin: 20 }), {
+    type: 'polygon',
+    vertices,
+  });
+  expect(labels[1]).toMatchObject({ anchor: 'end', x: 271 });
+});

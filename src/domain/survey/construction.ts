@@ -11,22 +11,23 @@ const FLATTEST_SINE = 0.1;
 
 export type ConstructionProblem = 'base_missing' | 'base_too_short' | 'tapes_apart' | 'tapes_in_line';
 export type Corner = Omit<SurveyPoint, 'id' | 'name' | 'e' | 'n' | 'u'>;
-type Solved<Value> = { ok: true; value: Value } | { ok: false; problem: ConstructionProblem };
+export type Solved<Value> =
+  { value: Value; problem?: undefined } | { value?: undefined; problem: ConstructionProblem };
 
 /** The corner as if it lay to the right of the base, and how much the layout magnifies errors. */
 function layOut({ method, lengthsM }: Construction, baseM: number): Solved<Offsets & { weakness: number }> {
   const [first, second] = lengthsM;
   if (method === 'offsets') {
     const weakness = Math.max(1, Math.hypot(first, second) / baseM);
-    return { ok: true, value: { alongM: first, rightM: second, weakness } };
+    return { value: { alongM: first, rightM: second, weakness } };
   }
   if (first + second < baseM - TAPE_ERROR_M || Math.abs(first - second) > baseM + TAPE_ERROR_M) {
-    return { ok: false, problem: 'tapes_apart' };
+    return { problem: 'tapes_apart' };
   }
   const alongM = (first ** 2 - second ** 2 + baseM ** 2) / (2 * baseM);
   const rightM = Math.sqrt(Math.max(0, first ** 2 - alongM ** 2));
-  if (baseM * rightM <= FLATTEST_SINE * first * second) return { ok: false, problem: 'tapes_in_line' };
-  return { ok: true, value: { alongM, rightM, weakness: (first * second) / (baseM * rightM) } };
+  if (baseM * rightM <= FLATTEST_SINE * first * second) return { problem: 'tapes_in_line' };
+  return { value: { alongM, rightM, weakness: (first * second) / (baseM * rightM) } };
 }
 
 /** Level tapes say nothing of height, so a corner takes that of the nearest place on its base. */
@@ -35,13 +36,17 @@ function heightBeside(from: Position, to: Position, fraction: number): number {
 }
 
 /** The point that taped distances from two of `points` lead to. */
-export function construct(points: readonly SurveyPoint[], construction: Construction): Solved<Corner> {
+export function construct(
+  points: readonly SurveyPoint[],
+  construction: Construction,
+  capturedAt: string,
+): Solved<Corner> {
   const [from, to] = construction.fromIds.map((id) => points.find((point) => point.id === id));
-  if (!from || !to) return { ok: false, problem: 'base_missing' };
+  if (!from || !to) return { problem: 'base_missing' };
   const baseM = horizontalDistance(from, to);
-  if (baseM < SHORTEST_BASE_M) return { ok: false, problem: 'base_too_short' };
+  if (baseM < SHORTEST_BASE_M) return { problem: 'base_too_short' };
   const layout = layOut(construction, baseM);
-  if (!layout.ok) return layout;
+  if (layout.problem) return layout;
 
   const { alongM, rightM, weakness } = layout.value;
   const base = { origin: from, azimuthDeg: trueAzimuth(from, to) };
@@ -51,7 +56,7 @@ export function construct(points: readonly SurveyPoint[], construction: Construc
     fix: from.fix,
     hAccM: weakness * Math.hypot(from.hAccM, to.hAccM, TAPE_ERROR_M, TAPE_ERROR_M),
     accuracySource: to.accuracySource === 'gst' ? from.accuracySource : 'spread',
-    capturedAt: from.capturedAt > to.capturedAt ? from.capturedAt : to.capturedAt,
+    capturedAt,
     poleHeightM: 0,
     sampleCount: 0,
     spreadM: 0,
@@ -62,13 +67,14 @@ export function construct(points: readonly SurveyPoint[], construction: Construc
     corrections: from.corrections,
     construction,
   };
-  return { ok: true, value: corner };
+  return { value: corner };
 }
 
 /** Works each constructed point out again. One whose base has been removed stays where it is. */
 export function reconstruct(points: SurveyPoint[]): SurveyPoint[] {
-  return points.map((point) => {
-    const solved = point.construction && construct(points, point.construction);
-    return solved?.ok ? { ...point, ...solved.value } : point;
-  });
+  return points.map((point) =>
+    point.construction
+      ? { ...point, ...construct(points, point.construction, point.capturedAt).value }
+      : point,
+  );
 }

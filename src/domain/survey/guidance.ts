@@ -20,6 +20,8 @@ export interface Leg {
   distanceM: number;
 }
 
+type Legs = Record<'across' | 'along', Leg>;
+
 export interface Guidance {
   trust: Trust;
   /** From the target's origin. */
@@ -59,14 +61,14 @@ export function legOf(metres: number, positive: Way, negative: Way): Leg {
   return { way: metres < 0 ? negative : positive, distanceM: Math.abs(metres) };
 }
 
-/** Offsets in the words that suit the target: across, then along. */
-export function legsOf(kind: Target['kind'], { alongM, rightM }: Offsets): [across: Leg, along: Leg] {
+/** Offsets in the words that suit the target. */
+export function legsOf(kind: Target['kind'], { alongM, rightM }: Offsets): Legs {
   return kind === 'point'
-    ? [legOf(rightM, 'east', 'west'), legOf(alongM, 'north', 'south')]
-    : [legOf(rightM, 'right', 'left'), legOf(alongM, 'forward', 'back')];
+    ? { across: legOf(rightM, 'east', 'west'), along: legOf(alongM, 'north', 'south') }
+    : { across: legOf(rightM, 'right', 'left'), along: legOf(alongM, 'forward', 'back') };
 }
 
-/** The moves that lead to the target, leaving out one too small to make. */
-export function movesFor(kind: Target['kind'], { alongM, rightM }: Offsets): Leg[] {
-  return legsOf(kind, { alongM: -alongM, rightM: -rightM }).filter(({ distanceM }) => distanceM >= 0.005);
+/** The moves that make up for a miss. */
+export function movesFor(kind: Target['kind'], { alongM, rightM }: Offsets): Legs {
+  return legsOf(kind, { alongM: -alongM, rightM: -rightM });
 }

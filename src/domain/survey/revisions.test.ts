@@ -1,16 +1,16 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { aPoint, aRecord, enuOf, ORIGIN, SQUARE } from '@/test/support/survey';
+import { anAxis, aPoint, aRecord, enuOf, ORIGIN, SQUARE } from '@/test/support/survey';
 import { checkResultsOf } from './checks';
 import { construct } from './construction';
 import { POINTS_PER_RECORD } from './limits';
 import { settleRecord } from './results';
-import { addCheck, addPoint, changePoint, nextName, removePoint } from './revisions';
+import { addCheck, addPoint, changePoint, nextName, removePoint, undoPoint } from './revisions';
 
 const revised = (record, ...revisions) =>
   revisions.reduce((last, revise) => settleRecord({ ...last, ...revise(last) }, ORIGIN), record);
 const tape = ([from, to], method, lengthsM, side = 'left') =>
-  construct([from, to], { method, lengthsM, side, fromIds: [from.id, to.id] });
+  construct([from, to], { method, lengthsM, side, fromIds: [from.id, to.id] }, '2026-03-01T03:00:00.000Z');
 const edit = (point, changes) =>
   changePoint(point.id, {
     name: point.name,
@@ -60,7 +60,7 @@ describe('a corner without a fix', () => {
     [[4, 6], 'tapes_in_line'],
     [[0, 10], 'tapes_in_line'],
   ])('is refused for tapes of %j', (lengths, problem) => {
-    expect(tape(base, 'distances', lengths)).toEqual({ ok: false, problem });
+    expect(tape(base, 'distances', lengths)).toEqual({ problem });
   });
 
   test('is refused on a base too short to give a direction', () => {
@@ -99,6 +99,14 @@ test('a longer pole lowers one point, or all of them', () => {
   ]);
 });
 
+test("the pole height of an axis's origin can be corrected, and its stakes keep their offsets", () => {
+  const record = aRecord({ type: 'stakeout', axis: anAxis(90, base[0]), points: [base[1]] });
+  expect(revised(record, edit(base[0], { poleHeightM: 2, index: -1 }))).toMatchObject({
+    axis: { origin: { u: expect.closeTo(-0.2) } },
+    points: [{ u: expect.closeTo(1), stake: { alongM: expect.closeTo(10), rightM: expect.closeTo(0) } }],
+  });
+});
+
 test('reordering makes and mends a crossing', () => {
   const record = aRecord();
   const crossed = revised(record, edit(record.points[3], { index: 2 }));
@@ -125,4 +133,14 @@ test('a new name never repeats one in use', () => {
 test('a full record refuses another point', () => {
   const full = { ...aRecord(), points: Array(POINTS_PER_RECORD).fill(base[0]) };
   expect(() => addPoint(base[1], 'more')(full)).toThrow('survey.too_many_points');
+});
+
+test('undo takes back the newest point wherever it stands, and what adding it did to its base', () => {
+  const baseIds = base.map(({ id }) => id);
+  const record = revised(
+    aRecord({ points: base }),
+    addPoint(tape(base, 'offsets', [5, 4]).value, 'corner', baseIds),
+  );
+  const undone = revised(record, edit(record.points[2], { index: 0 }), undoPoint);
+  expect([names(undone), undone.heightDiffM]).toEqual([['P1', 'P2'], expect.closeTo(1)]);
 });

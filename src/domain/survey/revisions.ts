@@ -56,6 +56,18 @@ export function removePoint(id: string): Revision {
   });
 }
 
+/** Takes back the newest point. Points that were set aside only to construct it rejoin the outline. */
+export const undoPoint: Revision = ({ points }) => {
+  const newest = [...points].sort((a, b) => Date.parse(a.capturedAt) - Date.parse(b.capturedAt)).at(-1);
+  const rest = points.filter((point) => point !== newest);
+  const freedIds = newest?.construction?.fromIds.filter(
+    (id) => !rest.some(({ construction }) => construction?.fromIds.includes(id)),
+  );
+  return {
+    points: rest.map((point) => (freedIds?.includes(point.id) ? { ...point, referenceOnly: false } : point)),
+  };
+};
+
 /** The antenna was where it was, so a longer pole means lower ground. */
 function withPole<Point extends SurveyPoint>(point: Point, poleHeightM: number): Point {
   return point.construction
@@ -68,7 +80,7 @@ function movedTo(points: SurveyPoint[], id: string, index: number): SurveyPoint[
   return [...others.slice(0, index), ...points.filter((point) => point.id === id), ...others.slice(index)];
 }
 
-/** Changes a point or a check. Constructed points follow. */
+/** Changes a point, a check or the origin of the axis. Constructed points follow. */
 export function changePoint(
   id: string,
   { poleHeightM, poleForAll, index, ...details }: PointChanges,
@@ -76,8 +88,12 @@ export function changePoint(
   const changed = <Point extends SurveyPoint>(point: Point): Point =>
     point.id === id ? withPole({ ...point, ...details }, poleHeightM) : point;
 
-  return ({ points, checks }) => {
+  return ({ points, checks, axis }) => {
     const corrected = points.map(changed).map((point) => (poleForAll ? withPole(point, poleHeightM) : point));
-    return { points: reconstruct(movedTo(corrected, id, index)), checks: checks.map(changed) };
+    return {
+      points: reconstruct(movedTo(corrected, id, index)),
+      checks: checks.map(changed),
+      axis: axis && { ...axis, origin: changed(axis.origin) },
+    };
   };
 }

@@ -26,16 +26,16 @@ describe('guidance', () => {
   test('west of a southward axis is right of it, and the move is to the left', () => {
     const [{ offsets, miss, ringM }] = walk([0.124]);
     expect(offsets).toEqual({ alongM: expect.closeTo(8.42, 4), rightM: expect.closeTo(0.124, 4) });
-    expect(movesFor('axis', miss)).toEqual([{ way: 'left', distanceM: expect.closeTo(0.124, 4) }]);
+    expect(movesFor('axis', miss).across).toEqual({ way: 'left', distanceM: expect.closeTo(0.124, 4) });
     expect(ringM).toBe(0.1);
   });
 
   test('a point with no axis is reached by the four directions', () => {
     const { miss } = guide({ ...anAxis(0), kind: 'point' }, 0.02, aPoint([3, -4]), 'fixed', null);
-    expect(movesFor('point', miss)).toEqual([
-      { way: 'west', distanceM: expect.closeTo(3) },
-      { way: 'north', distanceM: expect.closeTo(4) },
-    ]);
+    expect(movesFor('point', miss)).toEqual({
+      across: { way: 'west', distanceM: expect.closeTo(3) },
+      along: { way: 'north', distanceM: expect.closeTo(4) },
+    });
   });
 
   test('the view zooms in on the way, keeps the pole in sight, and does not jump with noise', () => {

@@ -1,31 +1,54 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { atom, useStore, type Atom } from 'jotai';
+import { selectAtom } from 'jotai/vanilla/utils';
+import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { guide, type Guidance, type Target } from '@/src/domain/survey/guidance';
-import { useLivePosition, type LivePosition } from '../rtk/useLive';
+import { useOnPosition, type LivePosition } from '../rtk/useLive';
 import { useAccount } from '../useServices';
 
-function guidanceAt(
-  live: LivePosition | null,
-  target: Target,
-  toleranceM: number,
-  last: Guidance | null,
-): Guidance | null {
-  if (!live) return null;
+/** It changes at every epoch, and is null while there is no position. */
+export type LiveGuidance = Atom<Guidance | null>;
+
+function guidanceAt(live: LivePosition, target: Target, toleranceM: number, last: Guidance | null): Guidance {
   const trust = live.stale ? 'stale' : live.fixed ? 'fixed' : 'float';
   return guide(target, toleranceM, { ...live, h: live.h ?? target.origin.h }, trust, last);
 }
 
-/** Where the pole stands from a target, at every epoch; null with no position. The phone pulses on arrival. */
-export function useGuidance(target: Target, toleranceM: number): Guidance | null {
-  const { pulse } = useAccount().survey;
-  const [last, setLast] = useState<Guidance | null>(null);
-  const guidance = guidanceAt(useLivePosition(), target, toleranceM, last);
-  if (guidance?.ringM !== last?.ringM || guidance?.arrived !== last?.arrived) setLast(guidance);
+/** One plain value of the guidance. The component draws again only when that value changes. */
+export function useGuidanceValue<Value extends string | number | boolean | null>(
+  live: LiveGuidance,
+  pick: (guidance: Guidance) => Value,
+): Value | null {
+  const store = useStore();
+  const subscribe = useCallback((onChange: () => void) => store.sub(live, onChange), [store, live]);
+  return useSyncExternalStore(subscribe, () => {
+    const guidance = store.get(live);
+    return guidance && pick(guidance);
+  });
+}
 
-  const arrived = useIsFocused() && guidance?.arrived;
+/** Follows the pole toward a target without drawing again, and pulses the phone on arrival. */
+export function useGuidance({ kind, origin, azimuthDeg }: Target, toleranceM: number): LiveGuidance {
+  const { pulse } = useAccount().survey;
+  const store = useStore();
+  const [positionAtom] = useState(() => atom<LivePosition | null>(null));
+  useOnPosition((position) => store.set(positionAtom, position));
+
+  const live = useMemo(
+    () =>
+      selectAtom<LivePosition | null, Guidance | null>(
+        positionAtom,
+        (position, last = null) =>
+          position && guidanceAt(position, { kind, origin, azimuthDeg }, toleranceM, last),
+      ),
+    [positionAtom, kind, origin, azimuthDeg, toleranceM],
+  );
+
+  const focused = useIsFocused();
+  const arrived = useGuidanceValue(live, (guidance) => focused && guidance.arrived);
   useEffect(() => {
     if (arrived) pulse();
   }, [arrived, pulse]);
 
-  return guidance;
+  return live;
 }

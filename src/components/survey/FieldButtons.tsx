@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Capture } from '@/src/hooks/rtk/useCapture';
-import { Button } from '../ui/Button';
+import { useIsNarrow } from '@/src/hooks/survey/useIsNarrow';
+import { Button, type ButtonProps } from '../ui/Button';
 
 interface CaptureButtonProps {
   label: string;
@@ -19,4 +20,9 @@ export function CaptureButton({ label, capture, disabled }: CaptureButtonProps):
       className="grow-[6]"
     />
   );
+}
+
+/** Stands beside Capture, and gives up its icon where three buttons would not share a row. */
+export function SideButton({ icon, ...button }: ButtonProps): ReactNode {
+  return <Button {...button} variant="secondary" icon={useIsNarrow() ? undefined : icon} className="grow" />;
 }
