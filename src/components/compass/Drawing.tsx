@@ -44,6 +44,7 @@ function draw(marks: readonly Mark[], serif: string): ReactNode {
         return (
           <G
             key={key}
+            opacity={mark.opacity}
             transform={`translate(${mark.x} ${mark.y}) rotate(${mark.turnDeg}) scale(${mark.scale})`}
           >
             {draw(mark.marks, serif)}

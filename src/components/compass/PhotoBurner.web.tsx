@@ -32,6 +32,7 @@ function paint(pen: CanvasRenderingContext2D, mark: Mark): void {
     pen.translate(mark.x, mark.y);
     pen.rotate(toRadians(mark.turnDeg));
     pen.scale(mark.scale, mark.scale);
+    pen.globalAlpha *= mark.opacity;
     for (const part of mark.marks) paint(pen, part);
   }
   pen.restore();

@@ -13,12 +13,16 @@ function elementOf(mark: Mark): string {
       return `<text x="${x}" y="${y}" rotate="${rotate}" font-size="${mark.size.toFixed(1)}" fill="${mark.fill}">${text}</text>`;
     }
     case 'group':
-      return `<g transform="translate(${mark.x} ${mark.y}) rotate(${mark.turnDeg}) scale(${mark.scale})">${mark.marks.map(elementOf).join('')}</g>`;
+      return `<g transform="translate(${mark.x} ${mark.y}) rotate(${mark.turnDeg}) scale(${mark.scale})" opacity="${mark.opacity}">${mark.marks.map(elementOf).join('')}</g>`;
   }
 }
 
-/** The dial at a facing as an SVG element, for a printed page. It fills the width that it is given. */
+/** Marks as an SVG element, for a printed page. It fills the width that it is given. */
+export function marksSvg(marks: readonly Mark[], viewBox: string): string {
+  const elements = marks.map(elementOf).join('');
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}" font-family="${SERIF_FAMILY}, serif">${elements}</svg>`;
+}
+
 export function dialSvg(facing: Bearing): string {
-  const elements = dialMarks(basicDial, facing).map(elementOf).join('');
-  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${DIAL_VIEW_BOX}" font-family="${SERIF_FAMILY}, serif">${elements}</svg>`;
+  return marksSvg(dialMarks(basicDial, facing), DIAL_VIEW_BOX);
 }

@@ -41,6 +41,7 @@ export interface GroupMark {
   y: number;
   scale: number;
   turnDeg: number;
+  opacity: number;
 }
 
 /** A drawing as plain data, y downward, so that the screen, a photo and a PDF draw the same thing. */
@@ -61,7 +62,7 @@ export function group(
   marks: readonly Mark[],
   placing: Partial<Omit<GroupMark, 'kind' | 'marks'>>,
 ): GroupMark {
-  return { kind: 'group', marks, x: 0, y: 0, scale: 1, turnDeg: 0, ...placing };
+  return { kind: 'group', marks, x: 0, y: 0, scale: 1, turnDeg: 0, opacity: 1, ...placing };
 }
 
 export const filled = (d: string, fill: string): PathMark => ({ kind: 'path', d, fill });
