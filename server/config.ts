@@ -8,7 +8,7 @@ const list = z
   .default('')
   .transform((text) => text.split(/[\s,]+/).filter(Boolean));
 
-const configSchema = z.object({
+export const configSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   SERVER_SECRET: z.string().min(32, 'must be at least 32 characters'),
   IMAGE_FOLDER: z.string(),

@@ -1,6 +1,6 @@
 import closeWithGrace from 'close-with-grace';
-import { httpSmsGateway } from './auth/smsGateway';
-import { readConfig } from './config';
+import { httpSmsGateway, smsSettingsSchema } from './auth/smsGateway';
+import { configSchema, readSettings } from './config';
 import { createPool } from './database/pool';
 import { exitWith } from './exit';
 import { features } from './features';
@@ -8,12 +8,15 @@ import { membershipAdapters } from './membership/adapters';
 import { startServer } from './start';
 
 async function main(): Promise<void> {
-  const config = readConfig({ WEB_FOLDER: 'dist/web', ...process.env });
+  const config = readSettings(configSchema.and(smsSettingsSchema), {
+    WEB_FOLDER: 'dist/web',
+    ...process.env,
+  });
   const server = await startServer({
     config,
     features,
     pool: createPool(config.DATABASE_URL),
-    sms: httpSmsGateway(process.env),
+    sms: httpSmsGateway(config),
     ...membershipAdapters(config),
   });
   closeWithGrace({ delay: 20_000 }, async ({ err }) => {

@@ -17,6 +17,10 @@ export async function startServer(context: ServerContext): Promise<FastifyInstan
       await feature.tidy?.(context).catch((err: unknown) => server.log.error({ err }, 'tidying failed'));
     }
   }, TIDY_EVERY_MS).unref();
+  server.addHook('preClose', async () => {
+    // A connection that is busy now would otherwise stay open, idle, for over a minute after its reply.
+    server.server.keepAliveTimeout = 1;
+  });
   server.addHook('onClose', async () => {
     clearInterval(timer);
     await pool.end();

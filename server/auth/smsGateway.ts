@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { readSettings, type Environment } from '../config';
 
 export type CodePurpose = 'sign_in' | 'old_phone' | 'new_phone' | 'delete_account';
 
@@ -11,14 +10,16 @@ export interface SmsGateway {
   send(message: SmsMessage): Promise<void>;
 }
 
-const settingsSchema = z.object({
+export const smsSettingsSchema = z.object({
   SMS_GATEWAY_URL: z.url({ protocol: /^https?$/ }),
   SMS_GATEWAY_TOKEN: z.string(),
 });
 
 /** Posts each message as JSON to the operator's gateway. */
-export function httpSmsGateway(env: Environment): SmsGateway {
-  const { SMS_GATEWAY_URL, SMS_GATEWAY_TOKEN } = readSettings(settingsSchema, env);
+export function httpSmsGateway({
+  SMS_GATEWAY_URL,
+  SMS_GATEWAY_TOKEN,
+}: z.infer<typeof smsSettingsSchema>): SmsGateway {
   return {
     async send(message) {
       const response = await fetch(SMS_GATEWAY_URL, {

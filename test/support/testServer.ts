@@ -7,6 +7,7 @@ import { openSession } from '@/server/auth/sessions';
 import { setStaff, userForPhone } from '@/server/auth/users';
 import { startServer } from '@/server/start';
 import { freshPhone } from './phones';
+import { requestFor } from './requests';
 
 /** The real server on a free loopback port, with a database and an image folder of its own. */
 export async function startTestServer(settings = {}) {
@@ -16,15 +17,8 @@ export async function startTestServer(settings = {}) {
   const server = await startServer(context);
 
   /** `call('GET /posts/:id', { params, query, body, token })` resolves to the status and the parsed body. */
-  async function call(key, { params = {}, query, body, token, headers } = {}) {
-    const [method, pattern] = key.split(' ');
-    const reply = await server.inject({
-      method,
-      url: `/api${pattern.replace(/:(\w+)/g, (_, name) => encodeURIComponent(params[name]))}`,
-      query,
-      payload: body,
-      headers: { ...(token && { authorization: `Bearer ${token}` }), ...headers },
-    });
+  async function call(key, parts) {
+    const reply = await server.inject(requestFor(key, parts));
     const isJson = reply.headers['content-type']?.includes('json');
     return {
       status: reply.statusCode,
