@@ -7,18 +7,16 @@ import { FacingCard } from '@/src/components/projects/FacingCard';
 import { FacingForm } from '@/src/components/projects/FacingForm';
 import { RowSections } from '@/src/components/projects/RowSections';
 import { Starters } from '@/src/components/projects/Starters';
-import { Button } from '@/src/components/ui/Button';
 import type { Row } from '@/src/contract/rows';
 import { placeOfProject } from '@/src/domain/compass/places';
 import { PHOTOS_PER_PICK } from '@/src/domain/projects/photos';
-import { useDeleteRow } from '@/src/hooks/projects/useDeleteRow';
 import { useSitePhotos } from '@/src/hooks/projects/useSitePhotos';
-import { useAction } from '@/src/hooks/useAction';
 import { useRows } from '@/src/hooks/useRows';
 import { useAccount } from '@/src/hooks/useServices';
 import { EntryGrid } from '../navigation/EntryGrid';
 import type { ScreenProps } from '../navigation/params';
 import { MissingScreen, Screen } from '../navigation/Screen';
+import { DeleteButton } from './DeleteButton';
 import { SitePhotos } from './SitePhotos';
 import { useRowSections } from './useRowSections';
 
@@ -34,8 +32,6 @@ function BuildingDetail({ building, project, onLeave }: BuildingDetailProps): Re
   const { store } = useAccount();
   const { filled, empty } = useRowSections('building', buildingId);
   const gallery = useSitePhotos(buildingId);
-  const deleteRow = useDeleteRow();
-  const remove = useAction(() => deleteRow('building', buildingId, name, onLeave));
   const [sheet, setSheet] = useState<'building' | 'facing' | 'photos'>();
   const close = (): void => setSheet(undefined);
   const photoStarter = { addLabel: t('photos.add'), onAdd: () => setSheet('photos') };
@@ -52,13 +48,7 @@ function BuildingDetail({ building, project, onLeave }: BuildingDetailProps): Re
     <>
       {hasPhotos && <SitePhotos gallery={gallery} onAdd={photoStarter.onAdd} />}
       <Starters title={t('building.add')} starters={hasPhotos ? empty : [...empty, photoStarter]} />
-      <Button
-        variant="danger"
-        icon="trash"
-        label={t('building.delete')}
-        onPress={remove.run}
-        className="mt-4"
-      />
+      <DeleteButton kind="building" row={building} onLeave={onLeave} />
     </>
   );
 

@@ -8,16 +8,15 @@ import { RowSections, type RowSection } from '@/src/components/projects/RowSecti
 import { SitePlan } from '@/src/components/projects/SitePlans';
 import { Starters } from '@/src/components/projects/Starters';
 import { SyncPill } from '@/src/components/sync/SyncPill';
-import { Button, IconButton } from '@/src/components/ui/Button';
+import { IconButton } from '@/src/components/ui/Button';
 import { ListRow } from '@/src/components/ui/ListRow';
 import { Wrap } from '@/src/components/ui/Section';
 import type { Row } from '@/src/contract/rows';
-import { useDeleteRow } from '@/src/hooks/projects/useDeleteRow';
 import { useProjectStanding } from '@/src/hooks/sync/useSyncStatus';
-import { useAction } from '@/src/hooks/useAction';
 import { useRows } from '@/src/hooks/useRows';
 import { EntryGrid } from '../navigation/EntryGrid';
 import { useAppNavigation } from '../navigation/useAppNavigation';
+import { DeleteButton } from './DeleteButton';
 import { useRowSections } from './useRowSections';
 
 interface ProjectDetailProps {
@@ -33,8 +32,6 @@ export function ProjectDetail({ project, named, onLeave }: ProjectDetailProps): 
   const navigation = useAppNavigation();
   const { filled, empty } = useRowSections('project', projectId);
   const { attention } = useProjectStanding(projectId);
-  const deleteRow = useDeleteRow();
-  const remove = useAction(() => deleteRow('project', projectId, name, onLeave));
   const [sheet, setSheet] = useState<'project' | 'building'>();
   const close = (): void => setSheet(undefined);
   const address = project.address || t('project.no_address');
@@ -80,13 +77,7 @@ export function ProjectDetail({ project, named, onLeave }: ProjectDetailProps): 
     <>
       <Starters title={t('project.add')} starters={empty} />
       <ProjectFacts project={project} />
-      <Button
-        variant="danger"
-        icon="trash"
-        label={t('project.delete')}
-        onPress={remove.run}
-        className="mt-2"
-      />
+      <DeleteButton kind="project" row={project} onLeave={onLeave} />
     </>
   );
 

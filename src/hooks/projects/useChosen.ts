@@ -74,5 +74,5 @@ export function useChosenProject(route?: { projectId?: string; buildingId?: stri
     route?.buildingId ?? route?.projectId,
     (lastUsed) => (projectAt(rows, lastUsed) ?? recentProjects(rows)[0])?.id,
   );
-  return { project: projectAt(rows, id), choose };
+  return { project: projectAt(rows, id) ?? rows.get('project', route?.projectId), choose };
 }
