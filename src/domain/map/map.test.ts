@@ -82,6 +82,15 @@ describe('the scene', () => {
     expect(dots).toHaveLength(2);
   });
 
+  test('from afar, an outline is only a dot, and a facing still shows', () => {
+    const { strokes, dots } = sceneOf(
+      shapesOf([record('yard', 'area', SQUARE)]),
+      viewportAt({ e: 0, n: 0, scale: 0.3 }, SIZE),
+    );
+    expect(strokes.map(({ type }) => type)).toEqual(['facing', 'facing']);
+    expect(dots).toMatchObject([{ name: null }]);
+  });
+
   test('labels give the facing, and point names and lengths once there is room', () => {
     const shapes = shapesOf([record('yard', 'area', SQUARE)]);
     const names = buildingCaptions(shapes, [hall], (degrees) => `${degrees}°`);

@@ -1,4 +1,4 @@
-import type { Planar } from '../geodesy/plane';
+import { planarDistance, type Planar } from '../geodesy/plane';
 import type { ArrowShape, PathShape, PlaceShape, PointShape, Shape } from '../shapes/shape';
 import type { Viewport } from '../shapes/viewport';
 import { clipped, isWithin, type Bounds } from './clip';
@@ -59,6 +59,8 @@ export function sceneOf(shapes: readonly Shape[], view: Viewport): Scene {
   }
 
   function addStroke(key: string, type: StrokeType, path: readonly Planar[]): void {
+    const hiddenByItsDot = path.every((place) => planarDistance(place, path[0] ?? place) < cellM / 2);
+    if (hiddenByItsDot && type !== 'facing') return;
     const places = clipped(path, type === 'polygon', bounds);
     if (places.length > 1) strokes.push({ key, type, places });
   }
