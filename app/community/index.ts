@@ -1,7 +1,44 @@
-import type { AppFeature } from '../navigation/feature';
+import { phrase } from '@/src/services/language/translator';
+import { lazyFrom, type AppFeature } from '../navigation/feature';
 
 export type CommunityParams = {
   Post: { id: string };
+  NewPost: undefined;
+  BlockedAuthors: undefined;
+  StaffReview: undefined;
 };
 
-export const community: AppFeature = { screens: {} };
+const part = lazyFrom(() => import('./screens'));
+const staffPart = lazyFrom(() => import('./staff/screens'));
+const label = phrase('community', 'title');
+
+export const community: AppFeature<CommunityParams> = {
+  screens: {
+    Post: { path: 'community/posts/:id', component: part('PostScreen') },
+    NewPost: { path: 'community/new', component: part('NewPostScreen') },
+    BlockedAuthors: { path: 'community/blocked', component: part('BlockedScreen') },
+    StaffReview: { path: 'staff/reports', component: staffPart('ReviewScreen') },
+  },
+  tab: { name: 'Community', path: 'community', icon: 'people', label, component: part('FeedScreen') },
+  entries: [
+    { place: 'home', order: 70, icon: 'people', label, route: 'Community' },
+    {
+      place: 'me',
+      order: 40,
+      icon: 'ban',
+      label: phrase('community', 'blocked.title'),
+      hint: phrase('community', 'blocked.hint'),
+      route: 'BlockedAuthors',
+    },
+    {
+      place: 'staff',
+      order: 60,
+      icon: 'flag',
+      label: phrase('community', 'review.title'),
+      hint: phrase('community', 'review.hint'),
+      route: 'StaffReview',
+      Badge: staffPart('ReviewBadge'),
+    },
+  ],
+  StaffFigures: staffPart('ReviewFigure'),
+};

@@ -21,6 +21,11 @@ export async function logAction(db: Db, staffId: string, deed: Deed): Promise<vo
   );
 }
 
+/** Blanks what the log says of a deleted user. That staff acted, and when, stays. */
+export async function forgetSubject(db: Db, subjectId: string): Promise<void> {
+  await db.query(`update staff_actions set subject = '', detail = '' where subject_id = $1`, [subjectId]);
+}
+
 export async function listActions(
   db: Db,
   { search, cursor, subjectId }: Received<'GET /staff/actions'>['query'],

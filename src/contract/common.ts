@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { lengthOf, NAME_LENGTH, NOTE_LENGTH } from '@/src/domain/text/limits';
+import { lengthOf, NAME_LENGTH, NOTE_LENGTH, tidyText } from '@/src/domain/text/limits';
 
 export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
@@ -7,14 +7,11 @@ export const instantSchema = z.iso.datetime();
 /** A calendar day with no time zone, as year-month-day. */
 export const daySchema = z.iso.date();
 
-/** PostgreSQL stores neither NUL nor half of a surrogate pair. */
-const UNSTORABLE = /[\u0000\ud800-\udfff]/gu;
-
 /** Text that a person typed: trimmed, with plain line ends, and at most `limit` code points. */
 export function textSchema(limit: number): z.ZodString {
   return z
     .string()
-    .overwrite((text) => text.replace(UNSTORABLE, '').replace(/\r\n?/g, '\n').trim())
+    .overwrite(tidyText)
     .check(({ value, issues }) => {
       if (value.length > limit && (value.length > 2 * limit || lengthOf(value) > limit)) {
         issues.push({ code: 'too_big', origin: 'string', maximum: limit, input: value });

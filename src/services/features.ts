@@ -7,6 +7,7 @@ import { createImagesService, type ImagesAdapters, type ImagesService } from './
 import { createMapService, type MapAdapters, type MapService } from './map';
 import { createMembershipService, type MembershipAdapters, type MembershipService } from './membership';
 import { createRtkService, type RtkAdapters, type RtkService } from './rtk';
+import { createSupportService, type SupportService } from './support';
 import { createSurveyService, type SurveyAdapters, type SurveyService } from './survey';
 import { createSyncService, type SyncAdapters, type SyncService } from './sync';
 
@@ -34,6 +35,7 @@ export interface Account extends AccountCore {
   map: MapService;
   membership: MembershipService;
   rtk: RtkService;
+  support: SupportService;
   survey: SurveyService;
   sync: SyncService;
 }
@@ -50,6 +52,7 @@ export function addFeatures(core: AccountCore, adapters: Adapters): Account {
     map: createMapService(core, adapters.map),
     membership: createMembershipService(core, adapters.membership),
     rtk: createRtkService(core, adapters.rtk),
+    support: createSupportService(core, images),
     survey: createSurveyService(core, adapters.survey),
     sync: createSyncService(core, images, adapters.sync),
   };

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { expect, jest, test } from '@jest/globals';
+import { expect, test } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { CodedError } from '@/src/domain/errors';
 import { upsellAtom } from '@/src/hooks/membership/useGate';
 import { productFields, RECIPIENT } from '../support/shop';
 import { makeMember } from './support/membership';
-import { renderApp } from './support/renderApp';
+import { renderWithReplies } from './support/replies';
 
 const NOW = new Date().toISOString();
 const product = productFields({ id: randomUUID(), image: null });
@@ -39,18 +38,10 @@ const replies = {
   'POST /staff/orders/:id/settle': order,
 };
 
-async function renderWithReplies(options) {
-  const app = await renderApp(options);
-  const call = jest
-    .spyOn(app.account.api, 'call')
-    .mockImplementation(async (key) => replies[key] ?? Promise.reject(new CodedError('common.offline')));
-  return { ...app, sentTo: (wanted) => call.mock.calls.find(([key]) => key === wanted)?.[1] };
-}
-
 const press = async (text) => fireEvent.press(await screen.findByText(text));
 
 test('a shopper orders, and is sent to support while there are no payment instructions', async () => {
-  const { open, sentTo } = await renderWithReplies();
+  const { open, sentTo } = await renderWithReplies(replies);
   await open('shop');
   await press('Luopan');
   await press('Add to cart');
@@ -69,7 +60,7 @@ test('a shopper orders, and is sent to support while there are no payment instru
 });
 
 test('the upsell leads from inside another sheet to the plans, and that sheet comes back as it was', async () => {
-  const { open, account } = await renderWithReplies();
+  const { open, account } = await renderWithReplies(replies);
   await open(`orders/${order.id}`);
   await press('Request an invoice');
   fireEvent.changeText(await screen.findByLabelText('Full name'), 'Half typed');
@@ -86,7 +77,7 @@ test('the upsell leads from inside another sheet to the plans, and that sheet co
 });
 
 test('staff settle an order on a phone', async () => {
-  const { open, sentTo } = await renderWithReplies({ staff: true });
+  const { open, sentTo } = await renderWithReplies(replies, { staff: true });
   await open('staff');
   await press('Settle, ship and invoice');
   await press('#100024');

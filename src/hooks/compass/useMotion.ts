@@ -1,11 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useAtomValue } from 'jotai';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { turnBetween } from '@/src/domain/bearings/angles';
 import type { Sight } from '@/src/domain/compass/heading';
 import { unit } from '@/src/domain/compass/vectors';
 import type { Frame } from '@/src/services/compass/track';
+import { useInView } from '../useInView';
 import { useAccount } from '../useServices';
 
 /** Samples that come less often than this leave frames between them, across which the dial glides. */
@@ -26,9 +25,8 @@ export interface Motion {
  * on show, and `heldDeg` keeps the dial still at a heading.
  */
 export function useMotion(sight: Sight, offsetDeg: number, heldDeg: number | undefined): Motion {
-  const { compass, foregroundAtom } = useAccount();
-  const isFocused = useIsFocused();
-  const inView = useAtomValue(foregroundAtom) && isFocused;
+  const { compass } = useAccount();
+  const inView = useInView();
   const heading = useSharedValue(0);
   const raisedRight = useSharedValue(0);
   const raisedTop = useSharedValue(0);

@@ -1,0 +1,2 @@
+export { ReviewBadge, ReviewFigure } from './ReviewFigures';
+export { ReviewScreen } from './ReviewScreen';

@@ -1,0 +1,2 @@
+export { ConsoleScreen } from './ConsoleScreen';
+export { WaitingBadge, WaitingFigure } from './WaitingFigures';
