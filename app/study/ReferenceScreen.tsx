@@ -35,7 +35,7 @@ function ChartDesk({ school, onSchool, place, editing }: ChartDeskProps): ReactN
   const controls = (
     <>
       <SchoolChoices value={school} onChoose={onSchool} />
-      {!lock && <FacingInput entry={entry} />}
+      {!lock && <FacingInput key={school} entry={entry} />}
       {!lock && <SchoolFields school={school} draft={draft} entry={entry} />}
       <RetryBanner query={draft.calendar} />
     </>

@@ -1,6 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { formatAngle, formatDegrees } from '@/src/domain/bearings/angles';
 import { useStudyWords } from '@/src/hooks/study/useStudyWords';
+import { useIsWide } from '@/src/hooks/useTheme';
 import { chartReport } from '@/src/services/study/reports';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -52,13 +53,20 @@ function Neighbours({ draft, entry: { facing, errorDeg } }: ChartProps): ReactNo
 export function ChartResult({ draft, entry }: ChartProps): ReactNode {
   const words = useStudyWords();
   const { t } = words;
-  const { payload } = draft;
+  const { payload, calendar } = draft;
+  const wide = useIsWide();
   const report = useMemo(() => payload && chartReport(payload, words), [payload, words]);
 
   if (!payload || !report) {
+    if (calendar.loading || calendar.error) return null;
     const lack = entry.facing ? 'period' : entry.entered ? 'declination' : 'facing';
     const icon = entry.facing ? 'time' : 'compass';
-    return <EmptyState icon={icon} title={t(`needs.${lack}.title`)} hint={t(`needs.${lack}.hint`)} />;
+    const [title, hint] = [t(`needs.${lack}.title`), t(`needs.${lack}.hint`)];
+    return wide ? (
+      <EmptyState icon={icon} title={title} hint={hint} />
+    ) : (
+      <Notice icon={icon} title={title} text={hint} />
+    );
   }
   return (
     <>

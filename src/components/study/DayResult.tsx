@@ -62,12 +62,12 @@ export function DayResult({ payload, onHour }: DayResultProps): ReactNode {
       <Panel className="gap-2 p-4">
         <View>
           <Text role="heading" variant="heading" ink="primary">
-            {report.heading}
+            {payload.almanac.day}
           </Text>
           <Text ink="secondary">{report.summary}</Text>
         </View>
         <FaultPills against={faultsOf(payload).against} />
-        <Fold label={t('day.choose_hour')}>
+        <Fold label={payload.hour === null ? t('day.choose_hour') : hourText(payload.hour, words)}>
           <View role="radiogroup" aria-label={t('pillar.hour')} className="flex-row flex-wrap gap-1">
             {HOURS.map((hour) => (
               <HourTile key={String(hour)} payload={payload} hour={hour} onHour={onHour} />

@@ -10,7 +10,12 @@ export function FaultPills({ against }: Pick<Faults, 'against'>): ReactNode {
     <Wrap className="py-1">
       {against.length === 0 && <Pill tone="success" icon="checkmark-circle" label={t('check.all_clear')} />}
       {against.map((check) => (
-        <Pill key={check} tone="danger" icon="close-circle" label={t(`terms.${check}.name`)} />
+        <Pill
+          key={check}
+          tone="danger"
+          icon="close-circle"
+          label={t(check === 'spirit' ? 'check.black_path' : `terms.${check}.name`)}
+        />
       ))}
     </Wrap>
   );

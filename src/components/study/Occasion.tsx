@@ -21,7 +21,7 @@ export function ActivityChoices({ draft: { choice, change } }: { draft: DateDraf
   const { t } = useTranslation('study');
   return (
     <Choices
-      inPairs
+      perRow={2}
       label={t('dates.activity')}
       options={[...activityIds, null].map((value) => ({
         value,

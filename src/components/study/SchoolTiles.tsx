@@ -50,7 +50,7 @@ export function SchoolChoices({ value, onChoose }: SchoolProps & { value: School
   return (
     <Choices
       bare
-      inPairs
+      perRow={2}
       label={t('reference.school')}
       options={schoolIds.map((id) => ({
         value: id,

@@ -47,6 +47,15 @@ export function XuanKongFields({ draft, entry: { building } }: ChartProps): Reac
   const calendar = draft.calendar.data;
   if (!calendar) return draft.calendar.fetching && <Loading />;
 
+  const periods = (
+    <Choices
+      perRow={5}
+      label={t('xuanKong.period')}
+      options={NINE.map((period) => ({ value: period as number, label: String(period) }))}
+      value={periodFrom(inputs, calendar) ?? undefined}
+      onChange={(period) => change({ period, completed: null })}
+    />
+  );
   return (
     <>
       <MomentField
@@ -65,13 +74,9 @@ export function XuanKongFields({ draft, entry: { building } }: ChartProps): Reac
           onPress={() => keepCompletion.run(building.id, completed.day)}
         />
       )}
-      <Choices
-        label={t('xuanKong.period')}
-        options={NINE.map((period) => ({ value: period as number, label: String(period) }))}
-        value={periodFrom(inputs, calendar) ?? undefined}
-        onChange={(period) => change({ period, completed: null })}
-      />
-      <Fold label={t('xuanKong.more')}>
+      {!completed && periods}
+      <Fold label={t(completed ? 'xuanKong.more_with_period' : 'xuanKong.more')}>
+        {completed && periods}
         <Choices
           label={t('xuanKong.method')}
           options={[

@@ -5,6 +5,8 @@ import { Wrap } from './Section';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const shares = { 2: 'min-w-[7.5rem] basis-[45%]', 5: 'min-w-11 basis-[16%]' };
+
 export interface Choice<Value> {
   value: Value;
   label: string;
@@ -15,8 +17,8 @@ interface ChoicesProps<Value> {
   label: string;
   /** Keeps the label for screen readers only. */
   bare?: boolean;
-  /** Two chips of equal width to a row. */
-  inPairs?: boolean;
+  /** How many chips of equal width share a row. Without it, each is as wide as its label needs. */
+  perRow?: keyof typeof shares;
   options: readonly Choice<Value>[];
   value: Value | undefined;
   onChange(value: Value): void;
@@ -27,7 +29,7 @@ interface ChoicesProps<Value> {
 export function Choices<const Value>({
   label,
   bare,
-  inPairs,
+  perRow,
   options,
   value,
   onChange,
@@ -44,7 +46,7 @@ export function Choices<const Value>({
             aria-checked={chosen}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 max-w-full grow flex-row items-center justify-center gap-1.5 rounded-lg border px-3 py-2 ${inPairs ? 'min-w-[7.5rem] basis-[45%]' : 'min-w-11'} ${chosen ? 'border-primary bg-primary' : 'border-border bg-surface'}`}
+            className={`min-h-11 max-w-full grow flex-row items-center justify-center gap-1.5 rounded-lg border px-3 py-2 ${perRow ? shares[perRow] : 'min-w-11'} ${chosen ? 'border-primary bg-primary' : 'border-border bg-surface'}`}
           >
             {option.icon && <Icon name={option.icon} size={16} ink={chosen ? 'onPrimary' : 'primary'} />}
             <Text

@@ -1,31 +1,15 @@
 import type { AlmanacDay, DatePayload, LunarDate } from '@/src/contract/study';
-import { around } from '@/src/domain/bearings/angles';
 import { clockSpanOf, dayPillar } from '@/src/domain/calendar/pillars';
 import { officerOf } from '@/src/domain/calendar/dayRulers';
 import { branchMountain } from '@/src/domain/schools/doubleMountains';
 import type { Words } from './words';
 
-const NUMERALS = '十一二三四五六七八九';
-
-/** 初一, 十五, 廿三. They are the same in both scripts. */
-function lunarDayName(day: number): string {
-  if (day === 20 || day === 30) return `${NUMERALS[day / 10]}十`;
-  return around('初十廿', Math.floor((day - 1) / 10)) + around(NUMERALS, day);
-}
-
-function lunarMonthName(month: number): string {
-  if (month === 1) return '正';
-  return (month > 10 ? '十' : '') + around(NUMERALS, month);
-}
-
 /** `cell` is for a month's grid, where the first day stands for its month. */
 export function lunarText({ month, leap, day }: LunarDate, form: 'full' | 'cell', { t }: Words): string {
   const key = form === 'cell' && day === 1 ? 'first' : form;
   return t(`lunar.${leap ? 'leap' : 'common'}.${key}`, {
-    month,
-    day,
-    monthName: lunarMonthName(month),
-    dayName: lunarDayName(day),
+    month: t(`lunar.month.${month as 1}`),
+    day: t(`lunar.day.${day as 1}`),
   });
 }
 

@@ -19,7 +19,7 @@ function heavenlySection(direction: Direction, { t, mountain, list }: Words): Re
     lines: ends.map((end) => {
       const honours = honoursOf(direction[end]).map((honour) => t(`honour.${honour}`));
       return {
-        label: `${t(end)} ${mountain(direction[end])}`,
+        label: t(`naJia.${end}`, { mountain: mountain(direction[end]) }),
         value: starOf(direction[end]),
         reason: honours.length > 0 ? list(honours) : undefined,
         term: 'heavenlyStars',
@@ -42,7 +42,7 @@ function receivingSection(direction: Direction, { t, mountain, trigram }: Words)
     title: t('terms.naJia.name'),
     icon: 'reorder-three',
     lines: ends.map((end) => ({
-      label: `${t(end)} ${mountain(direction[end])}`,
+      label: t(`naJia.${end}`, { mountain: mountain(direction[end]) }),
       value: `${trigram(naJiaOf(direction[end]))} · ${t(`naJia.pure.${direction[end].sanHe}`)}`,
       term: 'naJia',
     })),

@@ -81,7 +81,7 @@ function natalSection(payload: Payload, chart: rules.StarChart, words: Words): R
   const patterns = rules.patternsOf(chart).map((pattern) => t(`pattern.${pattern}`));
 
   return {
-    title: t('xuanKong.natal'),
+    title: t('xuanKong.natal', { period }),
     icon: 'grid',
     figure: { kind: 'palaces', period, palaces: SQUARE.map((palace) => palaceOf(chart, palace, words)) },
     lines: [
