@@ -1,7 +1,7 @@
 import { lazy, type ComponentType } from 'react';
 import type { IconName } from '@/src/components/ui/Icon';
 import type { RowKind } from '@/src/contract/rows';
-import { CodedError } from '@/src/domain/errors';
+import { notLoaded } from '@/src/domain/errors';
 import type { Phrase } from '@/src/services/language/translator';
 import type { RouteName, ScreenProps, TabName } from './params';
 
@@ -69,9 +69,6 @@ export function lazyFrom<Module>(
 ): <Name extends keyof Module>(name: Name) => Module[Name] {
   return <Name extends keyof Module>(name: Name) =>
     lazy(() =>
-      load().then(
-        (module) => ({ default: module[name] as ComponentType }),
-        (cause: unknown) => Promise.reject(new CodedError('common.not_loaded', {}, { cause })),
-      ),
+      load().then((module) => ({ default: module[name] as ComponentType }), notLoaded),
     ) as Module[Name];
 }

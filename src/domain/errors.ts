@@ -19,3 +19,8 @@ export class CodedError extends Error {
 export function hasCode(error: unknown, ...codes: string[]): error is CodedError {
   return error instanceof CodedError && codes.includes(error.code);
 }
+
+/** For the `catch` of an `import()`, which on the web is a request that can fail. */
+export function notLoaded(cause: unknown): never {
+  throw new CodedError('common.not_loaded', {}, { cause });
+}

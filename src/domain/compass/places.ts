@@ -27,7 +27,7 @@ export function placeOfProject(rows: Rows, projectId: string | undefined): Place
   return project.origin ?? rows.list('building', project.id).find(({ pin }) => pin)?.pin ?? null;
 }
 
-/** To about ten metres, which is all that a rough position is worth. */
-export function formatPlace({ lat, lon }: Place): string {
-  return `${Math.abs(lat).toFixed(4)}°${lat < 0 ? 'S' : 'N'} ${Math.abs(lon).toFixed(4)}°${lon < 0 ? 'W' : 'E'}`;
+/** By default to about ten metres, which is all that a rough position is worth. */
+export function formatPlace({ lat, lon }: Place, decimals = 4): string {
+  return `${Math.abs(lat).toFixed(decimals)}°${lat < 0 ? 'S' : 'N'} ${Math.abs(lon).toFixed(decimals)}°${lon < 0 ? 'W' : 'E'}`;
 }

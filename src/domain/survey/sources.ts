@@ -1,6 +1,7 @@
 import type { CorrectionSource, SurveyPoint } from '@/src/contract/survey';
 
-const plain = (text: string): string =>
+/** `CGCS 2000` and `cgcs2000` name one frame. */
+export const frameKeyOf = (text: string): string =>
   text
     .normalize('NFKC')
     .replace(/[\s_-]/g, '')
@@ -13,7 +14,7 @@ export function isSameSource(a: CorrectionSource | null, b: CorrectionSource | n
     a.port === b.port &&
     a.mountpoint === b.mountpoint &&
     a.host.toLowerCase() === b.host.toLowerCase() &&
-    (a.frame === b.frame || plain(a.frame) === plain(b.frame))
+    (a.frame === b.frame || frameKeyOf(a.frame) === frameKeyOf(b.frame))
   );
 }
 
