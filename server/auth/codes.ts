@@ -5,6 +5,7 @@ import type { ServerContext } from '../context';
 import { queryFirst, queryOne, transaction, type Db, type Transaction } from '../database/pool';
 import { HOUR_S, spendRate } from '../http/rateLimit';
 import { refusal } from '../http/refusal';
+import type { Caller } from './sessions';
 import type { CodePurpose } from './smsGateway';
 
 const CODE_LIFE_S = 300;
@@ -17,22 +18,29 @@ const LONG_LOCK_S = 24 * HOUR_S;
 
 const LOCKED_FOR = 'ceil(extract(epoch from locked_until - clock_timestamp()))::int as "lockedForS"';
 
-const hashOf = (secret: string, challengeId: string, code: string): Buffer =>
-  createHmac('sha256', secret).update(`sms-code:${challengeId}:${code}`).digest();
+const hashOf = (secret: string, { challengeId, code }: Proof, caller?: Caller): Buffer =>
+  createHmac('sha256', secret)
+    .update(`sms-code:${challengeId}:${code}:${caller?.sessionId ?? ''}`)
+    .digest();
 
 const locked = (retryAfterS: number): CodedError =>
   refusal('auth.locked', { retryAfterS, minutes: Math.ceil(retryAfterS / 60) });
 
-interface CodeRequest {
-  phone: string;
+interface CodeUse {
   purpose: CodePurpose;
+  /** A code that a signed-in caller asked for is right for that sign-in alone. */
+  caller?: Caller;
+}
+
+interface CodeRequest extends CodeUse {
+  phone: string;
   /** The caller's IP address. */
   address: string;
 }
 
 export async function sendCode(
   { config, pool, sms }: ServerContext,
-  { phone, purpose, address }: CodeRequest,
+  { phone, purpose, caller, address }: CodeRequest,
 ): Promise<Challenge> {
   const challengeId = randomUUID();
   const code = String(randomInt(1_000_000)).padStart(6, '0');
@@ -49,7 +57,13 @@ export async function sendCode(
       `insert into sms_codes as c (id, phone, purpose, code_hash) values ($1, $2, $3, $4)
        on conflict (phone, purpose) do update set id = $1, code_hash = $4, sent_at = now()
        where c.sent_at <= now() - make_interval(secs => $5)`,
-      [challengeId, phone, purpose, hashOf(config.SERVER_SECRET, challengeId, code), RESEND_AFTER_S],
+      [
+        challengeId,
+        phone,
+        purpose,
+        hashOf(config.SERVER_SECRET, { challengeId, code }, caller),
+        RESEND_AFTER_S,
+      ],
     );
     if (rowCount === 0) throw refusal('auth.resend_later', { retryAfterS: RESEND_AFTER_S });
     await spendRate(tx, `sms:number:${phone}`, { times: config.SMS_HOURLY_PER_NUMBER, perSeconds: HOUR_S });
@@ -82,7 +96,7 @@ async function countFailure(tx: Transaction, phone: string, failures: number): P
 /** Uses up a right code and resolves to the number that it proves. */
 export async function proveCode(
   { config, pool }: ServerContext,
-  purpose: CodePurpose,
+  { purpose, caller }: CodeUse,
   { challengeId, code }: Proof,
 ): Promise<string> {
   // Refusals are returned, and thrown only after the commit, so that the failure stays counted.
@@ -102,7 +116,7 @@ export async function proveCode(
     );
     if (lockedForS > 0) return locked(lockedForS);
     if (!sent.live) return refusal('auth.expired_code');
-    if (!timingSafeEqual(sent.hash, hashOf(config.SERVER_SECRET, challengeId, code))) {
+    if (!timingSafeEqual(sent.hash, hashOf(config.SERVER_SECRET, { challengeId, code }, caller))) {
       return countFailure(tx, sent.phone, failures + 1);
     }
     await tx.query('delete from sms_codes where id = $1', [challengeId]);

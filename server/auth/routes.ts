@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context';
+import { transaction } from '../database/pool';
 import { found } from '../http/refusal';
 import { route } from '../http/route';
 import { proveCode, sendCode } from './codes';
@@ -15,8 +16,12 @@ export function authRoutes(api: FastifyInstance, context: ServerContext): void {
   );
 
   route(api, 'POST /auth/sessions', async ({ body }) => {
-    const user = await userForPhone(pool, await proveCode(context, 'sign_in', body));
-    return { user, token: await openSession(pool, user.id) };
+    const phone = await proveCode(context, { purpose: 'sign_in' }, body);
+    // The user's row stays locked until the token exists, so a change of number cannot miss it.
+    return transaction(pool, async (tx) => {
+      const user = await userForPhone(tx, phone);
+      return { user, token: await openSession(tx, user.id) };
+    });
   });
 
   route(api, 'DELETE /auth/session', async ({ caller }) => {

@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { queryFirst, type Db } from '../database/pool';
+import { queryAll, queryFirst, type Db } from '../database/pool';
 
 export interface Caller {
   userId: string;
@@ -30,8 +30,20 @@ export async function findCaller(db: Db, token: string): Promise<Caller | undefi
   return session;
 }
 
+export function sessionsOf(db: Db, userId: string): Promise<object[]> {
+  return queryAll(
+    db,
+    'select created_at as "createdAt", used_at as "usedAt" from sessions where user_id = $1 order by created_at',
+    [userId],
+  );
+}
+
 export async function closeSession(db: Db, sessionId: string): Promise<void> {
   await db.query('delete from sessions where id = $1', [sessionId]);
+}
+
+export async function closeOtherSessions(db: Db, { userId, sessionId }: Caller): Promise<void> {
+  await db.query('delete from sessions where user_id = $1 and id <> $2', [userId, sessionId]);
 }
 
 export async function closeAllSessions(db: Db): Promise<number> {

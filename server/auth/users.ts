@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import type { User } from '@/src/contract/auth';
-import { queryFirst, queryOne, type Db } from '../database/pool';
+import { queryFirst, queryOne, type Db, type Transaction } from '../database/pool';
+import { found } from '../http/refusal';
 
 export const USER_COLUMNS = 'id, phone, nickname, avatar, staff, created_at as "createdAt"';
 
@@ -17,6 +18,13 @@ export function userForPhone(db: Db, phone: string): Promise<User> {
 
 export function findUser(db: Db, id: string): Promise<User | undefined> {
   return queryFirst<User>(db, `select ${USER_COLUMNS} from users where id = $1`, [id]);
+}
+
+/** Makes changes to one account take turns until the transaction ends. */
+export async function lockUser(tx: Transaction, id: string): Promise<User> {
+  return found(
+    await queryFirst<User>(tx, `select ${USER_COLUMNS} from users where id = $1 for no key update`, [id]),
+  );
 }
 
 /** Resolves to false when the number has no account. */

@@ -1,6 +1,7 @@
 import { rowKinds } from '@/src/domain/sync/kinds';
 import type { ServerFeature } from '../feature';
 import { eraseExpired } from './erase';
+import { dropCounter } from './journal';
 import { syncRoutes } from './routes';
 import { findAllRows, findImagesInUse } from './rows';
 
@@ -8,6 +9,7 @@ export const sync: ServerFeature = {
   routes: syncRoutes,
   tidy: ({ pool }) => eraseExpired(pool),
   imagesInUse: findImagesInUse,
+  forget: dropCounter,
   async dataOf(db, userId) {
     const rows = await findAllRows(db, userId);
     const ofKind = (wanted: string): object[] =>

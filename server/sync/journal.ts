@@ -80,3 +80,8 @@ export async function contestedAmong(
   );
   return rows.map(({ id }) => id);
 }
+
+/** Waits for a push that is under way, which would deadlock with the deletion of its user. */
+export async function dropCounter(tx: Transaction, userId: string): Promise<void> {
+  await tx.query('delete from sync_counters where user_id = $1', [userId]);
+}
