@@ -48,4 +48,6 @@ export interface AccountCore extends AppCore {
   setUser(user: User): Promise<void>;
   /** Aborted when the sign-in ends. Timers, links and listeners stop with it. */
   closed: AbortSignal;
+  /** Drops every later write to `storage` and `files`, and resolves once those under way have ended. */
+  seal(): Promise<void>;
 }

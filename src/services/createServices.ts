@@ -29,7 +29,7 @@ export function createServices(adapters: Adapters): Services {
   const translator = createTranslator();
   const settings = createSavedValues(adapters.core.storage, 'device/', state);
   const app: AppCore = { ...adapters.core, state, translator, settings, onlineAtom, foregroundAtom };
-  const session = createSession(app, (core) => addFeatures(core, adapters));
+  const session = createSession(app, adapters.sync.tabs, (core) => addFeatures(core, adapters));
   const speakOrFollow = (language: Language | null): Promise<void> =>
     speak(translator, language ?? languageFor(app.languageTags));
 

@@ -9,3 +9,4 @@ export const schemeSetting: Slot<Scheme | null> = { key: 'settings.scheme', init
 export const presetSetting: Slot<Preset> = { key: 'settings.preset', initial: 'jade' };
 export const northSetting: Slot<North> = { key: 'settings.north', initial: 'magnetic' };
 export const areaInMuSetting: Slot<boolean> = { key: 'settings.areaInMu', initial: false };
+export const introducedSetting: Slot<boolean> = { key: 'settings.introduced', initial: false };

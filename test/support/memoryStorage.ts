@@ -30,5 +30,7 @@ export function memoryFiles() {
     uriOf: async (name) => (items.has(name) ? `data:;base64,${items.get(name).toString('base64')}` : null),
     list: async (folder) => under(folder).map((name) => ({ name, bytes: items.get(name).length })),
     remove: async (name) => (name.endsWith('/') ? under(name) : [name]).forEach((each) => items.delete(each)),
+    temporaryBytes: async () => 0,
+    clearTemporary: async () => undefined,
   };
 }

@@ -4,6 +4,7 @@ import { createApiClient, type Credentials } from '../api/apiClient';
 import type { AccountCore, AppCore } from '../core';
 import { createSavedValues, type Slot } from '../storage/savedValues';
 import { openRowStore } from '../store/rowStore';
+import { sealable } from './erasing';
 
 /** Opens a user's data on this device. It needs no network. */
 export async function openAccountCore(
@@ -13,8 +14,9 @@ export async function openAccountCore(
   closed: AbortSignal,
 ): Promise<AccountCore> {
   const prefix = `user/${user.id}/`;
-  const saved = createSavedValues(app.storage, `${prefix}saved/`, app.state);
-  const [store] = await Promise.all([openRowStore({ ...app, prefix }), saved.load()]);
+  const disk = sealable(app);
+  const saved = createSavedValues(disk.storage, `${prefix}saved/`, app.state);
+  const [store] = await Promise.all([openRowStore({ ...app, ...disk, prefix }), saved.load()]);
   const profile: Slot<User> = { key: 'auth.profile', initial: user };
 
   // A failed query shows the retry banner at once, whatever the device believes about its network.
@@ -23,6 +25,7 @@ export async function openAccountCore(
 
   return {
     ...app,
+    ...disk,
     userId: user.id,
     prefix,
     api: createApiClient(app.apiOrigin, credentials),

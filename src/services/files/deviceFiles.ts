@@ -1,8 +1,15 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { CodedError } from '@/src/domain/errors';
 import type { FileStore, StoredFile } from './fileStore';
+import { SHARED_FOLDER } from './sharing';
 
 const UNFINISHED = '.part';
+/** Ours, and those of Expo's modules. The rest of the cache holds the app's own fonts and pictures. */
+const TEMPORARY = [SHARED_FOLDER, 'Camera', 'DocumentPicker', 'ImageManipulator', 'ImagePicker', 'Print'];
+
+function temporaryFolders(): Directory[] {
+  return TEMPORARY.map((name) => new Directory(Paths.cache, name)).filter(({ exists }) => exists);
+}
 
 function existing(name: string): File | null {
   const file = new File(Paths.document, name);
@@ -40,4 +47,6 @@ export const deviceFiles: FileStore = {
     const target = name.endsWith('/') ? new Directory(Paths.document, name) : new File(Paths.document, name);
     if (target.exists) target.delete();
   },
+  temporaryBytes: async () => temporaryFolders().reduce((sum, { size }) => sum + (size ?? 0), 0),
+  clearTemporary: async () => temporaryFolders().forEach((folder) => folder.delete()),
 };

@@ -42,4 +42,7 @@ export const deviceFiles: FileStore = {
     await delMany(names, blobs);
     names.forEach(forgetUrl);
   },
+  // A browser makes no temporary copies.
+  temporaryBytes: async () => 0,
+  clearTemporary: async () => undefined,
 };

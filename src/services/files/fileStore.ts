@@ -15,4 +15,7 @@ export interface FileStore {
   list(folder: string): Promise<StoredFile[]>;
   /** Removes a file, or a whole folder when the name ends in a slash. */
   remove(name: string): Promise<void>;
+  /** The size of the copies that picking, photographing, printing and sharing leave behind. */
+  temporaryBytes(): Promise<number>;
+  clearTemporary(): Promise<void>;
 }

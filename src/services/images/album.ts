@@ -21,8 +21,10 @@ export interface Album {
 
 const PROVENANCES: Provenance[] = ['original', 'copy'];
 
+export const albumFolder = (prefix: string): string => `${prefix}images/own/`;
+
 export function openAlbum({ files, prefix }: AccountCore): Album {
-  const folder = `${prefix}images/own/`;
+  const folder = albumFolder(prefix);
   const nameOf = (id: string, provenance: Provenance): string => `${folder}${id}.${provenance}`;
 
   return {

@@ -8,12 +8,14 @@ import { fetchImage } from './remote';
 
 const CACHE_BYTES = 100 * MEGABYTE;
 
+export const cacheFolder = (prefix: string): string => `${prefix}images/cache/`;
+
 /** Resolves to the name of a file that holds the image, which is fetched if need be. */
 export type ImageCache = (id: string, size: ImageSize) => Promise<string>;
 
 /** Images that the server can give again. When the cache is full, those not shown for longest go first. */
 export function openCache({ api, files, prefix, closed }: AccountCore, limit = CACHE_BYTES): ImageCache {
-  const folder = `${prefix}images/cache/`;
+  const folder = cacheFolder(prefix);
   const once = shareRuns<string>();
   const inTurn = takeTurns();
   let sizes: Map<string, number> | undefined;

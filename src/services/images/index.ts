@@ -5,7 +5,7 @@ import { formatOf, type ImageFormat } from '@/src/domain/images/formats';
 import { LONGEST_SIDE, type ImageUse } from '@/src/domain/images/limits';
 import type { AccountCore } from '../core';
 import { openAlbum } from './album';
-import { openCache } from './cache';
+import { cacheFolder, openCache } from './cache';
 import { createChore } from './chores';
 import { reloadPictures } from './pictureQueries';
 import { createRowImages } from './rowImages';
@@ -31,8 +31,12 @@ export interface ImagesService
   discard(images: readonly ImageRef[]): Promise<void>;
   /** A local address for showing the image, which is fetched if this device lacks it. */
   uriOf(image: ImageRef, size: ImageSize): Promise<string>;
-  read(image: ImageRef): Promise<ImageFile>;
+  read(image: Pick<ImageRef, 'id'>): Promise<ImageFile>;
   dataUri(image: ImageRef, longestSide: number): Promise<string>;
+  /** The user's own images whose files are here, sent or not. */
+  idsOnDevice(): Promise<Set<string>>;
+  /** Removes the images that the server can give again. */
+  emptyCache(): Promise<void>;
 }
 
 function fileOf(bytes: Bytes | null): ImageFile {
@@ -67,7 +71,7 @@ export function createImagesService(account: AccountCore, adapters: ImagesAdapte
     return uri;
   }
 
-  async function read({ id }: ImageRef): Promise<ImageFile> {
+  async function read({ id }: Pick<ImageRef, 'id'>): Promise<ImageFile> {
     return fileOf(await files.readBytes((await album.find(id))?.name ?? (await cached(id, 'full'))));
   }
 
@@ -78,6 +82,11 @@ export function createImagesService(account: AccountCore, adapters: ImagesAdapte
     upload: uploads.upload,
     uriOf,
     read,
+    idsOnDevice: album.ids,
+    async emptyCache() {
+      await files.remove(cacheFolder(account.prefix));
+      reloadPictures(account);
+    },
     async add(source, use = 'photo') {
       const file = typeof source === 'string' ? { uri: source } : source;
       const { bytes, ...size } = await adapters.encode(file, LONGEST_SIDE[use]).catch((cause: unknown) => {

@@ -8,6 +8,7 @@ export function pictureKey(id: string, size: ImageSize): string[] {
   return [PICTURE, id, size];
 }
 
-export function reloadPictures({ queries }: AccountCore, id: string): void {
-  void queries.invalidateQueries({ queryKey: [PICTURE, id] });
+/** Without an id, all of them. */
+export function reloadPictures({ queries }: AccountCore, id?: string): void {
+  void queries.invalidateQueries({ queryKey: id ? [PICTURE, id] : [PICTURE] });
 }
