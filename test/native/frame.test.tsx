@@ -4,6 +4,7 @@ import { renderApp } from './support/renderApp';
 
 test('Sign-in says when the server cannot be reached, and keeps the number', async () => {
   await renderApp({ signedIn: false });
+  fireEvent.press(await screen.findByRole('button', { name: 'Skip' }));
   fireEvent.changeText(await screen.findByLabelText('Phone number'), '138 0013 8000');
   fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
   expect(await screen.findByText(/cannot be reached/)).toBeOnTheScreen();

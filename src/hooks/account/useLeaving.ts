@@ -1,8 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import type { Challenge, Proof } from '@/src/contract/auth';
+import { removeFromDevice } from '@/src/services/account/removal';
+import { draftsSlot } from '@/src/services/survey/slots';
 import { useSyncStatus } from '../sync/useSyncStatus';
 import { useAction, type Action } from '../useAction';
 import { useConfirm } from '../useConfirm';
-import { useServices } from '../useServices';
+import { useSaved } from '../useSaved';
+import { useAccount, useServices } from '../useServices';
+import { useToast } from '../useToast';
 
 export function useSignOut(): Action<[]> {
   const { t } = useTranslation('account');
@@ -19,4 +24,54 @@ export function useSignOut(): Action<[]> {
     });
     if (confirmed) await session.signOut();
   });
+}
+
+/** Names the field work that only this device holds. Empty when there is none. */
+export function useLossWarning(): string {
+  const { t } = useTranslation('account');
+  const { unsent } = useSyncStatus();
+  const [drafts] = useSaved(draftsSlot);
+  return [
+    unsent > 0 && t('remove.unsent', { count: unsent }),
+    drafts.length > 0 && t('remove.drafts', { count: drafts.length }),
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
+
+export function useRemoveFromDevice(): Action<[]> {
+  const { t } = useTranslation(['account', 'common']);
+  const { session } = useServices();
+  const account = useAccount();
+  const warning = useLossWarning();
+  const confirm = useConfirm();
+  const toast = useToast();
+
+  return useAction(async () => {
+    const confirmed = await confirm({
+      title: t('remove.question'),
+      message: warning || t('remove.safe'),
+      confirmLabel: warning ? t('remove.anyway') : t('common:remove'),
+      destructive: true,
+    });
+    if (!confirmed) return;
+    await removeFromDevice(session, account);
+    toast.success(t('remove.done'));
+  });
+}
+
+export function useDeletion(): { sendCode(): Promise<Challenge>; confirm(proof: Proof): Promise<void> } {
+  const { t } = useTranslation('account');
+  const { session } = useServices();
+  const account = useAccount();
+  const toast = useToast();
+
+  return {
+    sendCode: () => account.api.call('POST /me/codes', { body: { purpose: 'delete_account' } }),
+    async confirm(body) {
+      await account.api.call('POST /me/deletion', { body });
+      // The form is gone by the time this ends, so it could not show a failure.
+      await removeFromDevice(session, account).then(() => toast.success(t('delete.done')), toast.error);
+    },
+  };
 }

@@ -35,9 +35,15 @@ export async function lastCode(page, phone) {
   return (await (await page.request.get('/api/dev/last-code', { params: { phone } })).json()).code;
 }
 
+/** Opens Sign-in, skipping the introduction that a new device shows first. */
+export async function openSignIn(page) {
+  if (!page.url().startsWith('http')) await page.goto('/');
+  await button(page, 'Skip').or(field(page, 'Phone number')).click();
+}
+
 /** Signs in through the screens, by default as someone new, and resolves to the number. */
 export async function signIn(page, phone = freshPhone()) {
-  if (!page.url().startsWith('http')) await page.goto('/');
+  await openSignIn(page);
   await field(page, 'Phone number').fill(phone);
   await button(page, 'Send code').click();
   await field(page, 'Six-digit code').waitFor();
