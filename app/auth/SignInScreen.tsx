@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Introduction } from '@/src/components/auth/Introduction';
 import { Masthead } from '@/src/components/auth/Masthead';
 import { NumberProof } from '@/src/components/auth/NumberProof';
@@ -15,6 +15,9 @@ import { useLanguage } from '@/src/hooks/useWords';
 import { languageNames, languages } from '@/src/services/language/languages';
 import { introducedSetting } from '@/src/services/settings';
 
+/** A shorter window has no room for the masthead above the introduction. */
+const TALL_FROM = 780;
+
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation(['auth', 'common']);
   const { session, chooseLanguage } = useServices();
@@ -22,14 +25,16 @@ export function SignInScreen(): ReactNode {
   const language = useLanguage();
   const choose = useAction(chooseLanguage);
   const [introduced, setIntroduced] = useSetting(introducedSetting);
+  const signingIn = introduced || expired;
+  const tall = useWindowDimensions().height >= TALL_FROM;
 
   return (
     <ScreenFrame>
       <View className="w-full max-w-[400px] grow gap-4 self-center">
         <View className="grow justify-center gap-4 pb-4 pt-8">
-          <Masthead />
+          {(signingIn || tall) && <Masthead />}
           {expired && <Notice tone="warning" text={t('expired')} />}
-          {introduced || expired ? (
+          {signingIn ? (
             <NumberProof
               hint={t('new_number')}
               submitLabel={t('sign_in')}

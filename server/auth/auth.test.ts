@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { mistyped } from '@/test/support/account';
 import { freshPhone } from '@/test/support/phones';
 import { serveApi } from '@/test/support/api';
 import { readConfig } from '../config';
@@ -9,7 +10,7 @@ const api = serveApi({ SMS_HOURLY_PER_NUMBER: '8' });
 async function challenge(phone = freshPhone()) {
   const { body } = await api.call('POST /auth/codes', { body: { phone } });
   const code = api.sms.lastCodeFor(body.phone);
-  const wrong = code === '000000' ? '000001' : '000000';
+  const wrong = mistyped(code);
   const attempt = (typed) =>
     api.call('POST /auth/sessions', { body: { challengeId: body.challengeId, code: typed } });
   return { phone: body.phone, code, wrong, attempt };

@@ -1,3 +1,4 @@
+import { mistyped } from '../support/account';
 import { freshPhone } from '../support/phones';
 import {
   button,
@@ -43,7 +44,7 @@ test('a mistyped code says so, and the right one then signs in', async ({ page }
   await expect(button(page, /Send again in \d+ s/)).toBeDisabled();
 
   const code = await lastCode(page, phone);
-  await field(page, 'Six-digit code').fill(code === '000000' ? '111111' : '000000');
+  await field(page, 'Six-digit code').fill(mistyped(code));
   await button(page, 'Sign in').click();
   await expect(page.getByRole('alert')).toHaveText('That code is not right. Tries left: 4.');
 

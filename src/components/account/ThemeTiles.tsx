@@ -35,11 +35,11 @@ export function ThemeTiles({ value, onChange }: ThemeTilesProps): ReactNode {
             className={`min-h-24 grow rounded-lg bg-surface ${preset === value ? 'border-2 border-primary' : 'border border-border p-px'}`}
           >
             <View className="grow items-center justify-center gap-3 px-1 py-3">
-              <View className="flex-row pl-2.5">
+              <View className="flex-row pl-3">
                 {swatches.map((fill, at) => (
                   <View
                     key={fill}
-                    className={`-ml-2.5 h-6 w-6 rounded-full border border-border ${fill}`}
+                    className={`-ml-3 h-6 w-6 rounded-full border border-border ${fill}`}
                     style={{ zIndex: swatches.length - at }}
                   />
                 ))}

@@ -17,7 +17,7 @@ test.each([
   ['+886912345678', '+886 912 345 678'],
   ['+85251234567', '+852 5123 4567'],
   ['+447400123456', '+447400123456'],
-])('%s reads %s', (phone, text) => expect(phoneText(phone).replace(/\s/g, ' ')).toBe(text));
+])('%s reads %s', (phone, text) => expect(phoneText(phone)).toBe(text));
 
 test('grouping a number keeps its digits', () => {
   fc.assert(

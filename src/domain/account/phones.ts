@@ -7,5 +7,5 @@ export function phoneText(phone: string): string {
   ]
     .map((layout) => layout.exec(phone))
     .find(Boolean);
-  return groups?.slice(1).join('\u00a0') ?? phone;
+  return groups?.slice(1).join(' ') ?? phone;
 }

@@ -149,6 +149,13 @@ describe('the archive', () => {
     expect(await shareArchive(account, vi.fn())).toBe(1);
   });
 
+  test('is not handed over once the user has signed out', async () => {
+    const { disk, session, signInAndWork } = await start();
+    const { account } = await signInAndWork();
+    await expect(shareArchive(account, session.signOut)).rejects.toThrow('common.signed_out');
+    expect(disk.shared).toEqual([]);
+  });
+
   test('is not made from a Wi-Fi sign-in page', async () => {
     const { account } = await (await start()).signInAndWork();
     const captive = { ...account, api: { send: async () => '<html>Log in</html>' } };

@@ -75,6 +75,7 @@ export async function shareArchive(
     for (const read of sources.slice(done, done + limits.files)) {
       if (bytes > limits.bytes) break;
       const file = await read();
+      if (account.closed.aborted) throw new CodedError('common.signed_out');
       if (file) {
         // Stored as it is: pictures are most of the size, and they are compressed already.
         const entry = new ZipPassThrough(file.name);

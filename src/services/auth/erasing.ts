@@ -42,6 +42,6 @@ export async function finishErasing({ storage, files, settings }: AppCore): Prom
   const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
   if (keys.length > 0) await storage.multiRemove(keys);
   await files.remove(prefix);
-  await files.clearTemporary();
   await settings.set(erasingSetting, null);
+  await files.clearTemporary();
 }
