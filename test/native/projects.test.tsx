@@ -25,8 +25,8 @@ function shifted({ lat, lon }) {
 }
 
 test('a project and a building are made with their suggested names', async () => {
-  const { open } = await renderApp();
-  await open('projects');
+  await renderApp();
+  fireEvent.press(await screen.findByRole('tab', { name: 'Projects' }));
   await press('New project');
   await press('Create');
   await press('New building');

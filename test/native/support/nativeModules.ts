@@ -13,4 +13,6 @@ jest.mock('@react-native-community/netinfo', () =>
 // jest-expo lacks Android's light sensor, which the package loads. The simulated sensors serve instead.
 jest.mock('expo-sensors', () => ({}));
 
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+
 process.env.EXPO_PUBLIC_API_URL = 'http://127.0.0.1';
