@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import type { Challenge, Proof } from '@/src/contract/auth';
 import { removeFromDevice } from '@/src/services/account/removal';
-import { draftsSlot } from '@/src/services/survey/slots';
+import { useUnsavedDrafts } from '../survey/useUnsavedDrafts';
 import { useSyncStatus } from '../sync/useSyncStatus';
 import { useAction, type Action } from '../useAction';
 import { useConfirm } from '../useConfirm';
-import { useSaved } from '../useSaved';
 import { useAccount, useServices } from '../useServices';
 import { useToast } from '../useToast';
 
@@ -30,7 +29,7 @@ export function useSignOut(): Action<[]> {
 export function useLossWarning(): string {
   const { t } = useTranslation('account');
   const { unsent } = useSyncStatus();
-  const [drafts] = useSaved(draftsSlot);
+  const drafts = useUnsavedDrafts();
   return [
     unsent > 0 && t('remove.unsent', { count: unsent }),
     drafts.length > 0 && t('remove.drafts', { count: drafts.length }),

@@ -2,11 +2,11 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { nextName } from '@/src/domain/survey/revisions';
 import { changeDraft, dropDraft, saveDraft } from '@/src/services/survey/drafts';
-import { draftsSlot, type Draft } from '@/src/services/survey/slots';
+import type { Draft } from '@/src/services/survey/slots';
 import { useConfirm } from '../useConfirm';
 import { useRows } from '../useRows';
-import { useSaved } from '../useSaved';
 import { useAccount } from '../useServices';
+import { useUnsavedDrafts } from './useUnsavedDrafts';
 
 export interface OpenDraft {
   draft: Draft;
@@ -26,8 +26,10 @@ export function useDraft({ type, axis, buildingId }: Pick<Draft, 'type' | 'axis'
   const account = useAccount();
   const rows = useRows();
   const confirm = useConfirm();
-  const [drafts] = useSaved(draftsSlot);
+  const drafts = useUnsavedDrafts();
   const [id, setId] = useState(account.newId);
+  // Once the draft is a record, whichever screen or tab saved it, new points start another.
+  if (rows.stateOf(id)) setId(account.newId());
   const blank = useMemo(
     () => ({ id, type, axis, buildingId, points: [], checks: [] }),
     [id, type, axis, buildingId],
@@ -37,7 +39,7 @@ export function useDraft({ type, axis, buildingId }: Pick<Draft, 'type' | 'axis'
 
   return {
     draft,
-    offers: drafts.filter((other) => other !== draft && isOfThisScreen(other) && !rows.stateOf(other.id)),
+    offers: drafts.filter((other) => other !== draft && isOfThisScreen(other)),
     change: (change) => changeDraft(account.saved, blank, change),
     open: setId,
     async discard(offer) {
@@ -49,14 +51,9 @@ export function useDraft({ type, axis, buildingId }: Pick<Draft, 'type' | 'axis'
       });
       if (confirmed) await dropDraft(account.saved, offer.id);
     },
-    async saveTo(chosenId) {
+    saveTo(chosenId) {
       const name = nextName(`${t(`types.${draft.type}`)} `, account.store.rows.list('record', chosenId));
-      try {
-        await saveDraft(account, { ...draft, buildingId: chosenId, name });
-      } finally {
-        // The record can be written and the old draft's removal still fail.
-        if (account.store.rows.stateOf(id)) setId(account.newId());
-      }
+      return saveDraft(account, { ...draft, buildingId: chosenId, name });
     },
   };
 }

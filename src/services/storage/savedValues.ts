@@ -1,11 +1,11 @@
-import { atom, type Atom, type PrimitiveAtom } from 'jotai/vanilla';
+import { atom, type Atom } from 'jotai/vanilla';
 import { takeTurns } from '../inTurn';
 import type { AtomStore } from '../state';
 import { openShelf, type KeyValueStore } from './shelf';
 
 /** Names a small value that stays on this device and does not sync: a setting, a draft, a cart. */
 export interface Slot<Value> {
-  /** `feature.name`. It is part of the stored format. */
+  /** `feature.name`, or `feature.name/id` for one of a family. It is part of the stored format. */
   key: string;
   initial: Value;
 }
@@ -14,47 +14,64 @@ export type Update<Value> = Value | ((current: Value) => Value);
 
 export interface SavedValues {
   load(): Promise<void>;
-  /** Takes in keys that another browser tab wrote. */
+  /** Takes in keys that another browser tab wrote or removed. */
   reread(keys: string[]): Promise<void>;
   unreadableCount(): number;
   atomOf<Value>(slot: Slot<Value>): Atom<Value>;
+  /** The values of all the slots named `family/id`. */
+  familyOf<Value>(family: string): Atom<Value[]>;
   get<Value>(slot: Slot<Value>): Value;
-  /** Shows the new value at once. Resolves when it is written, and rejects if that fails. */
+  /** Shows the new value at once. Resolves when it is written, and rejects if that fails. Undefined removes it. */
   set<Value>(slot: Slot<Value>, update: Update<Value>): Promise<void>;
 }
 
 export function createSavedValues(storage: KeyValueStore, prefix: string, state: AtomStore): SavedValues {
   const shelf = openShelf<unknown>(storage, prefix);
-  const atoms = new Map<string, PrimitiveAtom<unknown>>();
+  const storedAtom = atom<ReadonlyMap<string, unknown>>(new Map());
+  const views = new Map<string, Atom<unknown>>();
   const inTurn = takeTurns();
   let unreadable = new Map<string, string>();
 
-  function atomOf<Value>({ key, initial }: Slot<Value>): PrimitiveAtom<Value> {
-    if (!atoms.has(key)) atoms.set(key, atom<unknown>(initial));
-    return atoms.get(key) as PrimitiveAtom<Value>;
+  function viewOf<Value>(name: string, pick: (stored: ReadonlyMap<string, unknown>) => unknown): Atom<Value> {
+    let view = views.get(name);
+    if (!view) views.set(name, (view = atom((get) => pick(get(storedAtom)))));
+    return view as Atom<Value>;
   }
 
-  const show = (key: string, value: unknown): void => state.set(atomOf({ key, initial: value }), value);
+  function show(values: Iterable<[string, unknown]>): void {
+    const merged = new Map([...state.get(storedAtom), ...values]);
+    state.set(storedAtom, new Map([...merged].filter(([, value]) => value !== undefined)));
+  }
+
+  const atomOf = <Value>({ key, initial }: Slot<Value>): Atom<Value> =>
+    viewOf(key, (stored) => (stored.has(key) ? stored.get(key) : initial));
 
   return {
     atomOf,
+    familyOf: (family) =>
+      viewOf(`${family}/`, (stored) =>
+        [...stored].filter(([key]) => key.startsWith(`${family}/`)).map(([, value]) => value),
+      ),
     async load() {
       const contents = await shelf.readAll();
       unreadable = contents.unreadable;
-      for (const [key, value] of contents.values) show(key, value);
+      show(contents.values);
     },
     async reread(keys) {
-      for (const [key, value] of await shelf.reread(keys)) if (value !== undefined) show(key, value);
+      const changed = await shelf.reread(keys);
+      if (changed.size > 0) show(changed);
     },
     unreadableCount: () => unreadable.size,
     get: (slot) => state.get(atomOf(slot)),
     set(slot, update) {
-      state.set(atomOf(slot), update);
+      const { key } = slot;
+      show([[key, update instanceof Function ? update(state.get(atomOf(slot))) : update]]);
       return inTurn(async () => {
-        const damaged = unreadable.get(slot.key);
-        if (damaged !== undefined) await shelf.write([`${slot.key}.damaged`, damaged]);
-        await shelf.write([slot.key, state.get(atomOf(slot))]);
-        unreadable.delete(slot.key);
+        const damaged = unreadable.get(key);
+        if (damaged !== undefined) await shelf.write([`damaged/${key}`, damaged]);
+        const value = state.get(storedAtom).get(key);
+        await (value === undefined ? shelf.remove([key]) : shelf.write([key, value]));
+        unreadable.delete(key);
       });
     },
   };

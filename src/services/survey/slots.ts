@@ -8,7 +8,13 @@ export interface Draft extends Measurement {
   buildingId: string | null;
 }
 
-export const draftsSlot: Slot<Draft[]> = { key: 'survey.drafts', initial: [] };
+export const DRAFTS = 'survey.draft';
+/** Each draft has a key of its own, so that no browser tab writes over another's. */
+export const draftSlot = (id: string): Slot<Draft | undefined> => ({
+  key: `${DRAFTS}/${id}`,
+  initial: undefined,
+});
+
 export const measureTypeSlot: Slot<RecordType> = { key: 'survey.measureType', initial: 'area' };
 export const toleranceSlot: Slot<number> = { key: 'survey.toleranceM', initial: 0.02 };
 
