@@ -3,6 +3,7 @@ import cors from '@fastify/cors';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { LONGEST_CALL_MS } from '@/src/domain/sync/limits';
 import type { ServerContext } from './context';
 import { answerError } from './http/errors';
 import { guardRoutes } from './http/guard';
@@ -17,7 +18,7 @@ export async function buildServer(context: ServerContext): Promise<FastifyInstan
   const server = Fastify({
     logger: loggerOptions(config),
     trustProxy: config.TRUSTED_PROXIES,
-    requestTimeout: 120_000,
+    requestTimeout: LONGEST_CALL_MS,
     frameworkErrors: answerError,
   });
   server.setValidatorCompiler(validatorCompiler);

@@ -4,10 +4,11 @@ import type { Pool } from 'pg';
 import type { z } from 'zod';
 import { editSchema, offerSchema, type Stamp } from '@/src/contract/sync';
 import { CodedError } from '@/src/domain/errors';
-import { PUSH_BYTES } from '@/src/domain/sync/limits';
+import { CALLS_PER_HOUR, PUSH_BYTES } from '@/src/domain/sync/limits';
 import { isShallow } from '@/src/domain/sync/nesting';
 import { offerAsEdit } from '@/src/domain/sync/offers';
 import type { ServerContext } from '../context';
+import { HOUR_S, spendRate } from '../http/rateLimit';
 import { refusal } from '../http/refusal';
 import { route } from '../http/route';
 import { applyEdit } from './applyEdit';
@@ -20,7 +21,9 @@ function checked<Item>(schema: z.ZodType<Item>, item: unknown): Item {
   return parsed;
 }
 
-async function requireHistory(pool: Pool, userId: string, newest: Stamp | null): Promise<void> {
+/** Refuses a caller who is past the rate, or who has seen history that this server lacks. */
+async function admit(pool: Pool, userId: string, newest: Stamp | null): Promise<void> {
+  await spendRate(pool, `sync:${userId}`, { times: CALLS_PER_HOUR, perSeconds: HOUR_S });
   if (newest && !(await hasStamp(pool, userId, newest))) throw refusal('sync.restored');
 }
 
@@ -37,7 +40,7 @@ export function syncRoutes(api: FastifyInstance, { pool }: ServerContext): void 
     api,
     'POST /sync/push',
     async ({ body: { deviceId, newest, offers, edits }, caller: { userId } }) => {
-      await requireHistory(pool, userId, newest);
+      await admit(pool, userId, newest);
       let accepted = 0;
       let code: string | null = null;
       try {
@@ -56,7 +59,7 @@ export function syncRoutes(api: FastifyInstance, { pool }: ServerContext): void 
   );
 
   route(api, 'POST /sync/pull', async ({ body: { after, newest }, caller: { userId } }) => {
-    await requireHistory(pool, userId, newest);
+    await admit(pool, userId, newest);
     return findPage(pool, userId, after);
   });
 }

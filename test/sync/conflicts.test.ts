@@ -4,6 +4,7 @@ import { tangentPlaneAt } from '@/src/domain/geodesy/enu';
 import { settleRecord } from '@/src/domain/survey/results';
 import { aBuilding, aProject } from '@/test/support/rows';
 import { aRecord, ORIGIN, somePoints } from '@/test/support/survey';
+import { openDevice } from '@/test/support/syncDevice';
 import { serveSites, syncAll } from './support';
 
 const { site } = serveSites();
@@ -140,4 +141,23 @@ test('a move to another project and an edit of the points both stay, with no not
     ]);
     expect(tablet.notes()).toEqual([]);
   }
+});
+
+test('a slow page does not undo what another tab has pulled meanwhile', async () => {
+  const { api, phone: tab, tablet, projectId } = await site();
+  await tablet.update('project', projectId, { name: 'Older' });
+  await tablet.sync();
+
+  const pulls = [
+    async (key, sent) => {
+      const page = await api.call(key, sent);
+      await tab.update('project', projectId, { address: 'Quanzhou' });
+      await tab.sync();
+      await slowTab.ledger.reread(await tab.storage.getAllKeys());
+      return page;
+    },
+  ];
+  const slowTab = await openDevice({ call: (...sent) => (pulls.pop() ?? api.call)(...sent) }, tab.storage);
+  await slowTab.sync();
+  expect(slowTab.rows.get('project', projectId)).toMatchObject({ name: 'Older', address: 'Quanzhou' });
 });

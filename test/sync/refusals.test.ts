@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { sync } from '@/server/sync';
 import { CodedError } from '@/src/domain/errors';
-import { ACCOUNT_BYTES } from '@/src/domain/sync/limits';
+import { ACCOUNT_BYTES, CALLS_PER_HOUR } from '@/src/domain/sync/limits';
 import { uploadPicture } from '@/test/support/images';
 import { aBuilding, aProject } from '@/test/support/rows';
 import { aRecord } from '@/test/support/survey';
@@ -143,4 +143,18 @@ test("another user's ids reach none of that user's rows or pictures", async () =
   const fetchAs = ({ call }) => call('GET /images/:id/:size', { params: { id: image.id, size: 'full' } });
   expect([(await fetchAs(user)).status, (await fetchAs(other.user)).status]).toEqual([200, 404]);
   expect(await sync.imagesInUse(server.pool, [image.id])).toEqual([]);
+});
+
+test('past the hourly rate, work waits without being refused, and goes in the next hour', async () => {
+  const { userId, phone, tablet, projectId } = await site();
+  const setCounter = (change) =>
+    server.pool.query(`update rate_counters set ${change} where key = $1`, [`sync:${userId}`]);
+  await setCounter(`used = ${CALLS_PER_HOUR}`);
+  await phone.update('project', projectId, { address: 'Quanzhou' });
+  for (const device of [phone, tablet]) await expect(device.sync()).rejects.toThrow('common.too_often');
+  expect([phone.queue().length, phone.refused()]).toEqual([1, []]);
+
+  await setCounter('resets_at = now()');
+  await syncAll(phone, tablet);
+  expect(tablet.rows.get('project', projectId).address).toBe('Quanzhou');
 });

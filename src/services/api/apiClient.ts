@@ -7,7 +7,7 @@ export const API_LIMIT_MS = 15_000;
 
 export interface ApiClient {
   /** Calls an endpoint of the contract. It rejects with a `CodedError`: `common.offline` when no answer came in time. */
-  call<Key extends EndpointKey>(key: Key, sent: Sent<Key>): Promise<Reply<Key>>;
+  call<Key extends EndpointKey>(key: Key, sent: Sent<Key>, limitMs?: number): Promise<Reply<Key>>;
   /** The same token, limit and errors, for bodies that are not JSON. */
   send<Data>(request: AxiosRequestConfig, limitMs?: number): Promise<Data>;
 }
@@ -52,7 +52,7 @@ export function createApiClient(origin: string, credentials?: Credentials): ApiC
 
   return {
     send,
-    async call<Key extends EndpointKey>(key: Key, sent: Sent<Key>) {
+    async call<Key extends EndpointKey>(key: Key, sent: Sent<Key>, limitMs?: number) {
       const { params, query, body } = sent as {
         params?: Record<string, unknown>;
         query?: object;
@@ -60,12 +60,8 @@ export function createApiClient(origin: string, credentials?: Credentials): ApiC
       };
       const [method, path = ''] = key.split(' ');
       const url = path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(String(params?.[name])));
-      const reply = await send<Reply<Key>>({
-        method,
-        url,
-        params: query,
-        data: method === 'GET' ? undefined : (body ?? {}),
-      });
+      const data = method === 'GET' ? undefined : (body ?? {});
+      const reply = await send<Reply<Key>>({ method, url, params: query, data }, limitMs);
       // A Wi-Fi sign-in page answers every address with 200 and its own HTML.
       if (typeof reply !== 'object') throw new CodedError('common.offline');
       return reply;

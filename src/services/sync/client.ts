@@ -4,6 +4,7 @@ import { inOfferOrder, offerAsEdit } from '@/src/domain/sync/offers';
 import { firstBatch, sortQueue, type QueuedEdit } from '@/src/domain/sync/queue';
 import type { AccountCore } from '../core';
 import type { Progress } from '../store/ledger';
+import { withPatience } from './patience';
 
 export type SyncParts = Pick<AccountCore, 'api' | 'store' | 'state' | 'closed'>;
 
@@ -19,12 +20,13 @@ const TRIES_ALONE = 5;
 
 /**
  * Gives the function that runs one round of sync: push, pull, then forget the edits that the pull confirmed.
- * A kill at any point only repeats work. Rounds must not overlap.
+ * A kill at any point only repeats work. One client's rounds must not overlap.
  */
 export function createSyncClient(
   { api, store: { ledger }, state, closed }: SyncParts,
   onServerRestored: () => void,
 ): () => Promise<void> {
+  const server = withPatience(api);
   const acknowledged = new Set<string>();
   const failures = new Map<string, number>();
   const progress = (): Progress => state.get(ledger.progressAtom);
@@ -39,7 +41,7 @@ export function createSyncClient(
 
   async function send(batch: { edits: unknown[] } | { offers: unknown[] }): Promise<Answer> {
     const { deviceId, newest } = progress();
-    const reply = await api.call('POST /sync/push', { body: { deviceId, newest, ...batch } });
+    const reply = await server.call('POST /sync/push', { body: { deviceId, newest, ...batch } });
     await mark({ newest: reply.newest });
     return reply;
   }
@@ -76,7 +78,9 @@ export function createSyncClient(
   async function pull(): Promise<void> {
     for (let more = true; more;) {
       const { pulledTo: after, newest } = progress();
-      const page = await api.call('POST /sync/pull', { body: { after, newest } });
+      const page = await server.call('POST /sync/pull', { body: { after, newest } });
+      // Another tab has pulled meanwhile, and this page may be older than what it wrote.
+      if (progress().pulledTo !== after) continue;
       await mark({ newest: page.newest });
       await ledger.confirm(page.rows);
       more = page.more;
@@ -96,6 +100,7 @@ export function createSyncClient(
     }
     const stuck = await push();
     await pull();
+    server.relax();
     // The cursor moves last: while a confirmed edit is still replayed, it can hide a newer value.
     if (!stuck) return mark({ cursor: progress().newest, syncedAt: new Date().toISOString() });
 

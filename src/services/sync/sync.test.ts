@@ -63,3 +63,22 @@ test('the picture of a deleted photo is still kept', async () => {
   await store.remove('photo', await store.create('photo', { buildingId, image, caption: '', sortKey: 1 }));
   expect(images.keep.mock.calls).toEqual([[[]], [[image]]]);
 });
+
+test('an edit that needs 100 s on a weak link gets across, and the next has 15 s again', async () => {
+  const { api, state, store } = await startOffline();
+  const limitsS = [];
+  api.call.mockImplementation(async (key, { body }, limitMs) => {
+    if (key === 'POST /sync/pull') return { rows: [], more: false, newest: null };
+    limitsS.push(limitMs / 1000);
+    await new Promise((resolve) => setTimeout(resolve, Math.min(limitMs, 100_000)));
+    if (limitMs < 100_000) throw new CodedError('common.offline');
+    return { accepted: body.edits.length, refusal: null, newest: null };
+  });
+  await store.create('project', aProject());
+  await vi.advanceTimersByTimeAsync(300_000);
+  expect(state.get(store.ledger.queueAtom)).toEqual([]);
+
+  await store.create('project', aProject());
+  await vi.advanceTimersByTimeAsync(1000);
+  expect(limitsS).toEqual([15, 30, 60, 120, 15]);
+});
