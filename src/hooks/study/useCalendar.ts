@@ -1,14 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import type { Calendar } from '@/src/domain/calendar/calendar';
-import { CodedError } from '@/src/domain/errors';
+import { notLoaded } from '@/src/domain/errors';
 import type { ApiQuery } from '../useApi';
 import { useAccount } from '../useServices';
 
-function loadCalendar(): Promise<Calendar> {
-  return import('@/src/domain/calendar/almanac').catch((cause: unknown) =>
-    Promise.reject(new CodedError('common.not_loaded', {}, { cause })),
-  );
-}
+const loadCalendar = (): Promise<Calendar> => import('@/src/domain/calendar/almanac').catch(notLoaded);
 
 /** Loads the calendar library the first time that it is needed. */
 export function useCalendar(needed: boolean): ApiQuery<Calendar> {

@@ -12,6 +12,8 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 // jest-expo lacks Android's light sensor, which the package loads. The simulated sensors serve instead.
 jest.mock('expo-sensors', () => ({}));
+// On Android the picker needs its native dialogs as soon as it is imported.
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
