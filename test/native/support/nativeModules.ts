@@ -15,6 +15,4 @@ jest.mock('expo-sensors', () => ({}));
 // On Android the picker needs its native dialogs as soon as it is imported.
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
-
 process.env.EXPO_PUBLIC_API_URL = 'http://127.0.0.1';
