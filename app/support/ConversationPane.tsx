@@ -10,6 +10,7 @@ import { MESSAGE_LENGTH, PICTURES_AT_ONCE } from '@/src/domain/support/rules';
 import { useConversation } from '@/src/hooks/support/useConversation';
 import { useAction } from '@/src/hooks/useAction';
 import { useConfirm } from '@/src/hooks/useConfirm';
+import { useToast } from '@/src/hooks/useToast';
 import type { Conversation } from '@/src/services/support/conversation';
 
 interface ConversationPaneProps {
@@ -29,6 +30,7 @@ export function ConversationPane({
 }: ConversationPaneProps): ReactNode {
   const { t } = useTranslation(['support', 'common']);
   const confirm = useConfirm();
+  const toast = useToast();
   const transcript = useConversation(conversation);
   const { remarks, loading } = transcript;
   const earlier = useAction(conversation.loadEarlier);
@@ -62,7 +64,7 @@ export function ConversationPane({
       <Composer
         spec={{ name: conversation.name, maxLength: MESSAGE_LENGTH, maxImages: PICTURES_AT_ONCE }}
         label={prompt}
-        onSend={({ text, images }) => conversation.send(text, images)}
+        onSend={({ text, images }) => conversation.send(text, images).catch(toast.error)}
       />
     </View>
   );

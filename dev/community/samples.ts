@@ -4,7 +4,7 @@ import { publishComment, publishPost } from '@/server/community/publishing';
 import type { ServerContext } from '@/server/context';
 import { storeImageBytes } from '@/server/images/storing';
 import { sendMessage } from '@/server/support/desk';
-import type { TestLogin } from '../auth/logins';
+import { testLogins, type TestLogin } from '../auth/logins';
 import type { SampleUsers } from '../server/sampleUsers';
 import { brassLuopan } from '../shop/drawings/compasses';
 import { picturesOf } from '../shop/drawings/studio';
@@ -66,6 +66,27 @@ const messages: [thread: TestLogin, by: TestLogin, text: string][] = [
   ['member', 'member', '你好，我的订单已经付款，请问什么时候发货？'],
 ];
 
+const avatars: [TestLogin, string][] = [
+  ['sample', hall],
+  ['member', roundHouse],
+  ['expired', courtyardPlan],
+  ['staff', ridge],
+];
+
+async function addProfile(
+  context: ServerContext,
+  userId: string,
+  nickname: string,
+  svg: string,
+): Promise<void> {
+  const avatar = await storeImageBytes(context, userId, Buffer.from(svg));
+  await context.pool.query('update users set nickname = $2, avatar = $3 where id = $1', [
+    userId,
+    nickname,
+    avatar,
+  ]);
+}
+
 async function addPost(context: ServerContext, users: SampleUsers, sample: SamplePost): Promise<void> {
   const { pool } = context;
   const { by, hoursAgo, text, pictures = [], comments = [], reportedBy = [] } = sample;
@@ -90,6 +111,9 @@ async function addPost(context: ServerContext, users: SampleUsers, sample: Sampl
 }
 
 export async function addCommunitySamples(context: ServerContext, users: SampleUsers): Promise<void> {
+  await Promise.all(
+    avatars.map(([login, svg]) => addProfile(context, users[login].id, testLogins[login].label, svg)),
+  );
   for (const post of posts) await addPost(context, users, post);
   for (const [thread, by, text] of messages) {
     const message = {

@@ -5,7 +5,6 @@ import {
   expect,
   field,
   goOffline,
-  goOnline,
   shown,
   signIn,
   signInAsStaff,
@@ -46,7 +45,7 @@ test(
     await button(card(page, text), 'Picture 9 of 9').click();
     await button(dialog(page, 'Picture 9 of 9'), 'Close').click();
 
-    await button(card(page, text), 'Comment').click();
+    await button(card(page, text), 'Comments').click();
     await field(page, 'Write a comment').fill('<i>Taken at noon</i>');
     await button(page, 'Send').click();
     await expect(card(page, '<i>Taken at noon</i>')).toBeVisible();
@@ -56,7 +55,7 @@ test(
 
     for (const kind of ['Comment', 'Post']) {
       await button(page, `${kind} options`).click();
-      await button(page, 'Delete').click();
+      await button(dialog(page, `${kind} options`), 'Delete').click();
       await button(dialog(page, /^Delete this/), 'Delete').click();
       await expect(
         shown(page, kind === 'Post' ? 'You have not posted yet' : 'No comments yet.'),
@@ -71,7 +70,7 @@ test('three reports hide a post, and staff restore it for good', { tag }, async 
   await Promise.all([signIn(page), signInAsStaff(office)]);
   await startPost(page, text);
   await button(page, 'Post').click();
-  await button(card(page, text), 'Comment').click();
+  await button(card(page, text), 'Comments').click();
   await page.waitForURL('**/community/posts/*');
   const post = { id: page.url().split('/').at(-1) };
 
@@ -125,7 +124,7 @@ test('the retry banner keeps the feed and the draft, and a retry posts once', { 
   await button(page, 'Refresh').click();
   await expect(retryBanner(page)).toContainText('The server cannot be reached');
   await expect(page.getByRole('article').first()).toBeVisible();
-  await goOnline(page);
+  await page.unrouteAll();
   await button(page, 'Retry').click();
   await expect(retryBanner(page)).toHaveCount(0);
 

@@ -83,7 +83,7 @@ test('a message fails in its bubble, and an agent closes a thread on a phone', a
   await open('staff/support');
   await press(author.nickname);
   await waitFor(() => expect(sentTo('POST /staff/threads/:id/read')).toBeDefined());
-  await press('Mark as done');
+  await tap('Mark as done');
   expect(await screen.findByLabelText('Search by nickname or phone')).toBeOnTheScreen();
   expect(sentTo('POST /staff/threads/:id/done')).toEqual({
     params: { id: post.authorId },

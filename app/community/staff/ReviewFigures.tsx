@@ -7,7 +7,7 @@ import { useApiQuery } from '@/src/hooks/useApi';
 export function ReviewFigure(): ReactNode {
   const { t } = useTranslation('community');
   const { data } = useApiQuery('GET /staff/report-counts', {});
-  return <Figure label={t('review.figure')} value={data ? data.hidden + data.visible : '–'} />;
+  return <Figure perRow={3} label={t('review.figure')} value={data ? data.hidden + data.visible : '–'} />;
 }
 
 export function ReviewBadge(): ReactNode {

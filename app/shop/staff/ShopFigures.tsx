@@ -23,7 +23,9 @@ export function ShopFigures(): ReactNode {
 
   return (
     <>
-      <Figure label={t('office.takings')} value={figures ? formatMoney(figures.takingsCents) : '–'} />
+      <View className="w-full flex-row">
+        <Figure label={t('office.takings')} value={figures ? formatMoney(figures.takingsCents) : '–'} />
+      </View>
       {queues.map((queue) => (
         <Figure key={queue} perRow={3} label={t(`office.queues.${queue}`)} value={figures?.[queue] ?? '–'} />
       ))}

@@ -10,6 +10,7 @@ import { Panel } from '@/src/components/ui/Panel';
 import { Sheet } from '@/src/components/ui/Sheet';
 import { hasCode } from '@/src/domain/errors';
 import { useDesk } from '@/src/hooks/support/useConsole';
+import { useIsWide } from '@/src/hooks/useTheme';
 import { CustomerPanel } from '../../shop/staff/CustomerPanel';
 import { ConversationPane } from '../ConversationPane';
 
@@ -19,6 +20,7 @@ const THREE_COLUMNS_FROM = 1200;
 export function ThreadDesk({ userId, onDone }: { userId: string; onDone(): void }): ReactNode {
   const { t } = useTranslation('support');
   const roomy = useWindowDimensions().width >= THREE_COLUMNS_FROM;
+  const DoneButton = useIsWide() ? Button : IconButton;
   const { thread, conversation, markDone } = useDesk(userId, onDone);
   const [showingCustomer, setShowingCustomer] = useState(false);
   const { user, state } = thread.data ?? {};
@@ -42,12 +44,11 @@ export function ThreadDesk({ userId, onDone }: { userId: string; onDone(): void 
                 onPress={() => setShowingCustomer(true)}
               />
             )}
-            <Button
+            <DoneButton
               variant="quiet"
               icon="checkmark-done"
               label={t(state === 'done' ? 'console.states.done' : 'console.mark')}
-              disabled={state === 'done'}
-              busy={markDone.busy}
+              disabled={state === 'done' || markDone.busy}
               onPress={markDone.run}
             />
           </Panel>

@@ -8,7 +8,7 @@ const useWaitingCount = (): number | undefined => useApiQuery('GET /staff/waitin
 
 export function WaitingFigure(): ReactNode {
   const { t } = useTranslation('support');
-  return <Figure label={t('console.figure')} value={useWaitingCount() ?? '–'} />;
+  return <Figure perRow={3} label={t('console.figure')} value={useWaitingCount() ?? '–'} />;
 }
 
 export function WaitingBadge(): ReactNode {

@@ -22,7 +22,7 @@ function CommentsLink({ count, onPress }: { count: number; onPress(): void }): R
     >
       <Icon name="chatbubble-outline" size={18} />
       <Text variant="small" weight="medium" ink="primary" className="flex-1">
-        {count > 0 ? t('comments.count', { count, shown }) : t('comments.add')}
+        {count > 0 ? t('comments.count', { count, shown }) : t('comments.title')}
       </Text>
       <Icon name="chevron-forward" size={18} ink="secondary" />
     </Touchable>

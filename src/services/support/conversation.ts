@@ -27,6 +27,7 @@ export interface Conversation {
   loadEarlier(): Promise<void>;
   /** The number of the last message before any that this device lacks. */
   seenUpTo(): number | undefined;
+  /** Rejects only if this device cannot save the messages. They are on their way even so. */
   send(text: string, images: ImageRef[]): Promise<void>;
   resend(id: string): void;
   giveUp(id: string): Promise<void>;

@@ -11,10 +11,10 @@ export const retryBanner = (page) => page.getByRole('alert').filter({ has: butto
 
 export async function reportCard(page, text) {
   await button(card(page, text), 'Post options').click();
-  await button(page, /^Report/).click();
+  await button(dialog(page, 'Post options'), /^Report/).click();
   await choice(page, 'Spam or advertising').click();
   await button(page, 'Send report').click();
-  await dialog(page, 'Report').waitFor({ state: 'hidden' });
+  await button(page, 'Send report').waitFor({ state: 'hidden' });
 }
 
 /** A new user with no browser, for the helpers in `test/support/community`. */
