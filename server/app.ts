@@ -1,13 +1,14 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import swagger from '@fastify/swagger';
-import Fastify, { type FastifyInstance } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { LONGEST_CALL_MS } from '@/src/domain/sync/limits';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import type { ZodType } from 'zod';
 import type { ServerContext } from './context';
 import { answerError } from './http/errors';
 import { guardRoutes } from './http/guard';
-import { loggerOptions } from './http/logging';
+import { loggerOptions, logReply } from './http/logging';
 import { refusal } from './http/refusal';
 import { addSecurityHeaders } from './http/securityHeaders';
 import { serveWebApp } from './http/webApp';
@@ -17,13 +18,20 @@ export async function buildServer(context: ServerContext): Promise<FastifyInstan
   const { config, pool, features } = context;
   const server = Fastify({
     logger: loggerOptions(config),
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.TRUSTED_PROXIES,
     requestTimeout: LONGEST_CALL_MS,
     frameworkErrors: answerError,
   });
   server.setValidatorCompiler(validatorCompiler);
-  server.setSerializerCompiler(serializerCompiler);
+  // Parsing drops what the contract does not name. The provider's own serializer encodes, which zod does not compile.
+  server.setSerializerCompiler<ZodType>(
+    ({ schema }) =>
+      (reply) =>
+        JSON.stringify(schema.parse(reply)),
+  );
   server.setErrorHandler(answerError);
+  server.addHook('onResponse', logReply);
 
   await addSecurityHeaders(server);
   await server.register(compress, { encodings: ['gzip'], globalDecompression: false });

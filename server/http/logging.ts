@@ -1,4 +1,4 @@
-import type { FastifyRequest, FastifyServerOptions } from 'fastify';
+import type { FastifyServerOptions, onResponseHookHandler } from 'fastify';
 import type { Config } from '../config';
 
 /** Six digits in a row could be a code, and more a phone number. */
@@ -20,17 +20,17 @@ function describe(error: Error & { code?: string }): {
   };
 }
 
-/** Logs name the route and never its address or an error's detail, since those quote what people typed. */
+/** An error is logged without its other fields, since PostgreSQL's quote what people typed. */
 export function loggerOptions(config: Config): FastifyServerOptions['logger'] {
-  return {
-    level: config.LOG_LEVEL,
-    serializers: {
-      req: (request: FastifyRequest) => ({
-        method: request.method,
-        route: request.routeOptions.url,
-        remoteAddress: request.ip,
-      }),
-      err: describe,
-    },
-  };
+  return { level: config.LOG_LEVEL, serializers: { err: describe } };
 }
+
+/** One line for each request. It names the route and never the address, which can hold a search. */
+export const logReply: onResponseHookHandler = (
+  { log, method, routeOptions, ip },
+  { statusCode, elapsedTime },
+  done,
+) => {
+  log.info({ method, route: routeOptions.url, ip, status: statusCode, ms: Math.round(elapsedTime) });
+  done();
+};

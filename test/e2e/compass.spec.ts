@@ -1,6 +1,13 @@
 import sharp from 'sharp';
 import { button, choice, expect, field, figure, shown, signIn, test } from './support/app';
-import { dial, headline, openCompass, setSensors, showEveryRing } from './support/compass';
+import {
+  dial,
+  emulateOrientation,
+  headline,
+  openCompass,
+  setSensors,
+  showEveryRing,
+} from './support/compass';
 import { makeMember, upsell } from './support/membership';
 import { addSite, createInPicker, pick, row } from './support/projects';
 import { quickConnect, SITE } from './support/rtk';
@@ -172,15 +179,7 @@ test('the fine rings are for members, and the table reads every ring', async ({ 
 });
 
 test('the browser’s own orientation events turn the dial the short way through north', async ({ page }) => {
-  const devTools = await page.context().newCDPSession(page);
-  const type = 'absolute-orientation';
-  const headTo = (degrees) => {
-    const half = (-degrees * Math.PI) / 360;
-    const quaternion = { x: 0, y: 0, z: Math.sin(half), w: Math.cos(half) };
-    return devTools.send('Emulation.setSensorOverrideReadings', { type, reading: { quaternion } });
-  };
-  await page.context().grantPermissions(['accelerometer', 'gyroscope', 'magnetometer']);
-  await devTools.send('Emulation.setSensorOverrideEnabled', { type, enabled: true });
+  const headTo = await emulateOrientation(page);
   await openCompass(page, { source: 'device' });
 
   await headTo(350);

@@ -1,8 +1,8 @@
 import { addDays, lightFormat } from 'date-fns';
-import { button, choice, expect, figure, goOffline, shown, signIn, test } from './support/app';
+import { button, choice, expect, figure, goOffline, shown, signIn, signInAsStaff, test } from './support/app';
 import { openCompass } from './support/compass';
 import { makeMember, upsell } from './support/membership';
-import { settleOrderOf, WIDE } from './support/shop';
+import { settleOrder, WIDE } from './support/shop';
 
 const inDays = (days) => lightFormat(addDays(new Date(), days), 'yyyy-MM-dd');
 const standing = (page) => figure(page, 'Your membership');
@@ -111,7 +111,9 @@ test.describe('membership', { tag: '@commerce' }, () => {
     await expect(figure(page, 'How to pay')).toContainText('Sample Bank');
     await expect(standing(page)).toContainText('for free');
 
-    await settleOrderOf(await newDevice(WIDE), phone);
+    const office = await newDevice(WIDE);
+    await signInAsStaff(office);
+    await settleOrder(office, phone);
     await expect(standing(page)).toContainText(`Valid through ${inDays(30)}`);
     await button(page, 'Restore').click();
     await expect(shown(page, 'is restored')).toBeVisible();

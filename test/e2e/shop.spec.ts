@@ -12,7 +12,7 @@ import {
   test,
 } from './support/app';
 import { loadedPictures, pickPictures } from './support/images';
-import { fillCheckout, settleOrderOf, stockProduct, WIDE } from './support/shop';
+import { fillCheckout, settleOrder, stockProduct, WIDE } from './support/shop';
 
 async function expectAccessible(page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
@@ -60,7 +60,8 @@ test.describe('shop', { tag: '@commerce' }, () => {
     await expectAccessible(page);
 
     const office = await newDevice(WIDE);
-    await settleOrderOf(office, phone);
+    await signInAsStaff(office);
+    await settleOrder(office, phone);
     await button(office, 'Ship').click();
     await field(office, 'Carrier').fill('Post');
     await field(office, 'Tracking number').fill('EA 1234 CN');

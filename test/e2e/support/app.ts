@@ -42,12 +42,12 @@ export async function openSignIn(page) {
 }
 
 /** Signs in through the screens, by default as someone new, and resolves to the number. */
-export async function signIn(page, phone = freshPhone()) {
+export async function signIn(page, phone = freshPhone(), codeFor = (number) => lastCode(page, number)) {
   await openSignIn(page);
   await field(page, 'Phone number').fill(phone);
   await button(page, 'Send code').click();
   await field(page, 'Six-digit code').waitFor();
-  await field(page, 'Six-digit code').fill(await lastCode(page, phone));
+  await field(page, 'Six-digit code').fill(await codeFor(phone));
   await button(page, 'Sign in').click();
   await tab(page, 'Home').waitFor();
   return phone;

@@ -23,3 +23,16 @@ export async function showEveryRing(page) {
     await page.getByRole('switch', { name }).click();
   }
 }
+
+/** Gives the page Chromium's own orientation sensor. Resolves to a function that points the phone. */
+export async function emulateOrientation(page) {
+  const devTools = await page.context().newCDPSession(page);
+  const type = 'absolute-orientation';
+  await page.context().grantPermissions(['accelerometer', 'gyroscope', 'magnetometer']);
+  await devTools.send('Emulation.setSensorOverrideEnabled', { type, enabled: true });
+  return (degrees) => {
+    const half = (-degrees * Math.PI) / 360;
+    const quaternion = { x: 0, y: 0, z: Math.sin(half), w: Math.cos(half) };
+    return devTools.send('Emulation.setSensorOverrideReadings', { type, reading: { quaternion } });
+  };
+}

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { freshPhone } from '../../support/phones';
 import { productFields } from '../../support/shop';
-import { button, field, lastCode, shown, signInAsStaff } from './app';
+import { button, field, lastCode, shown } from './app';
 
 export const WIDE = { viewport: { width: 1280, height: 800 } };
 
@@ -34,9 +34,8 @@ export async function fillCheckout(page) {
   await field(page, 'Address').fill('24 Meridian Road');
 }
 
-/** Signs in as staff, opens a customer's only order and settles it. */
-export async function settleOrderOf(office, phone) {
-  await signInAsStaff(office);
+/** As staff, opens a customer's only order and settles it. */
+export async function settleOrder(office, phone) {
   await office.goto('/staff');
   await button(office, /^Orders/).click();
   await Promise.all([
