@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { CodedError } from '@/src/domain/errors';
+import { CodedError, notLoaded } from '@/src/domain/errors';
 import { useAction, type Action } from '../useAction';
 import { useAccount } from '../useServices';
 
@@ -8,7 +8,7 @@ export function useDataDownload(): { download: Action<[]>; fraction: number } {
   const [fraction, setFraction] = useState(0);
   const download = useAction(async () => {
     setFraction(0);
-    const { shareArchive } = await import('@/src/services/account/archive');
+    const { shareArchive } = await import('@/src/services/account/archive').catch(notLoaded);
     const missing = await shareArchive(account, setFraction);
     if (missing > 0) throw new CodedError('account.pictures_missing', { missing });
   });
