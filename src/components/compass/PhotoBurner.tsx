@@ -1,5 +1,5 @@
 import { useImperativeHandle, useRef, useState, type ReactNode } from 'react';
-import { Image, PixelRatio, StyleSheet, View } from 'react-native';
+import { Image, PixelRatio, View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import type { Mark } from '@/src/domain/compass/drawing';
 import { LONGEST_SIDE } from '@/src/domain/images/limits';
@@ -10,6 +10,7 @@ import { Drawing } from './Drawing';
 
 interface Job extends Size {
   uri: string;
+  foot: number;
   marks: Mark[];
   onLoad(): void;
   onError(): void;
@@ -21,11 +22,11 @@ export function PhotoBurner({ ref }: PhotoBurnerProps): ReactNode {
   const [job, setJob] = useState<Job | null>(null);
 
   useImperativeHandle(ref, () => ({
-    async burn(photoUri, stamp) {
-      const { uri, width, height } = await uprightCopy({ uri: photoUri }, LONGEST_SIDE.photo);
+    async burn(photo, stamp, { use = 'photo', foot = 0 } = {}) {
+      const { uri, width, height } = await uprightCopy(photo, LONGEST_SIDE[use]);
       try {
         await new Promise<void>((onLoad, onError) =>
-          setJob({ uri, width, height, marks: stamp({ width, height }), onLoad, onError }),
+          setJob({ uri, width, height, foot, marks: stamp({ width, height }), onLoad, onError }),
         );
         await new Promise(requestAnimationFrame);
         // Without `useRenderInContext`, iOS can capture so large a view as blank.
@@ -42,11 +43,16 @@ export function PhotoBurner({ ref }: PhotoBurnerProps): ReactNode {
   }));
 
   if (!job) return null;
-  const { uri, width, height, marks, onLoad, onError } = job;
-  const inPoints = { width: width / PixelRatio.get(), height: height / PixelRatio.get() };
+  const { uri, width, height, foot, marks, onLoad, onError } = job;
+  const fullHeight = Math.round(height * (1 + foot));
+  const points = (pixels: number): number => pixels / PixelRatio.get();
   return (
     <View aria-hidden pointerEvents="none" className="absolute opacity-0">
-      <View ref={stage} collapsable={false} style={inPoints}>
+      <View
+        ref={stage}
+        collapsable={false}
+        style={{ width: points(width), height: points(fullHeight), backgroundColor: 'white' }}
+      >
         <Image
           testID="unburned-photo"
           source={{ uri }}
@@ -54,9 +60,9 @@ export function PhotoBurner({ ref }: PhotoBurnerProps): ReactNode {
           fadeDuration={0}
           onLoad={onLoad}
           onError={onError}
-          style={StyleSheet.absoluteFill}
+          style={{ position: 'absolute', width: points(width), height: points(height) }}
         />
-        <Drawing marks={marks} viewBox={`0 0 ${width} ${height}`} />
+        <Drawing marks={marks} viewBox={`0 0 ${width} ${fullHeight}`} />
       </View>
     </View>
   );

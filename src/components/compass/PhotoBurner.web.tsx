@@ -38,13 +38,16 @@ function paint(pen: CanvasRenderingContext2D, mark: Mark): void {
   pen.restore();
 }
 
-const burn: Burner['burn'] = async (photoUri, stamp) => {
+const burn: Burner['burn'] = async ({ uri }, stamp, { foot = 0 } = {}) => {
   const photo = new Image();
-  photo.src = photoUri;
+  photo.src = uri;
   await photo.decode();
 
   const size = { width: photo.width, height: photo.height };
-  const canvas = Object.assign(document.createElement('canvas'), size);
+  const canvas = Object.assign(document.createElement('canvas'), {
+    ...size,
+    height: Math.round(size.height * (1 + foot)),
+  });
   const pen = canvas.getContext('2d');
   if (!pen) throw new Error('The browser gave no canvas');
   pen.drawImage(photo, 0, 0);

@@ -22,7 +22,7 @@ function Lens({ onReady, onFailure }: LensProps): ReactNode {
   const shoot: Shoot = async (stamp) => {
     const photo = await camera.current?.takePictureAsync();
     if (!photo || !burner.current) throw new Error('The camera has closed');
-    return burner.current.burn(photo.uri, stamp);
+    return burner.current.burn({ uri: photo.uri }, stamp);
   };
 
   return (

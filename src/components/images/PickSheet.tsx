@@ -1,19 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ImageRef } from '@/src/contract/images';
 import type { ImageUse } from '@/src/domain/images/limits';
 import { usePickImages } from '@/src/hooks/images/usePickImages';
 import type { PickSource } from '@/src/services/images/sources';
-import type { IconName } from '../ui/Icon';
-import { ListRow } from '../ui/ListRow';
 import { Loading } from '../ui/Progress';
 import { Sheet } from '../ui/Sheet';
-
-const sources: [PickSource, IconName][] = [
-  ['camera', 'camera-outline'],
-  ['library', 'images-outline'],
-  ['files', 'folder-open-outline'],
-];
+import { SourceRows } from './SourceRows';
 
 interface PickSheetProps {
   title: string;
@@ -28,7 +20,6 @@ interface PickSheetProps {
 
 /** Asks where to take pictures from. It stays open under the picker, since iOS presents nothing from a closing modal. */
 export function PickSheet({ title, use, limit, onPicked, onClose, children }: PickSheetProps): ReactNode {
-  const { t } = useTranslation('images');
   const { pick, busy } = usePickImages(use);
 
   async function pickFrom(source: PickSource): Promise<void> {
@@ -44,14 +35,7 @@ export function PickSheet({ title, use, limit, onPicked, onClose, children }: Pi
         <Loading />
       ) : (
         <>
-          {sources.map(([source, icon]) => (
-            <ListRow
-              key={source}
-              icon={icon}
-              title={t(`source.${source}`)}
-              onPress={() => pickFrom(source)}
-            />
-          ))}
+          <SourceRows onPress={pickFrom} />
           {children}
         </>
       )}

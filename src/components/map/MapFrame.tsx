@@ -1,12 +1,13 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { View, type LayoutChangeEvent } from 'react-native';
+import { View } from 'react-native';
 import type { Planar } from '@/src/domain/geodesy/plane';
 import type { Size } from '@/src/domain/images/sizes';
 import type { BaseLayerState } from '@/src/hooks/map/useBaseLayer';
 import { useMapCamera } from '@/src/hooks/map/useMapCamera';
 import type { MapContent } from '@/src/hooks/map/useMapContent';
+import { useSize } from '@/src/hooks/useSize';
 import { Panel } from '../ui/Panel';
 import { BaseMap } from './BaseMap';
 import { LayerControls } from './LayerControls';
@@ -49,17 +50,7 @@ function Surfaces({ content, subject, base, size, onTap }: MapFrameProps & { siz
 }
 
 export function MapFrame(props: MapFrameProps): ReactNode {
-  const [size, setSize] = useState<Size>();
-
-  function measure({
-    nativeEvent: {
-      layout: { width, height },
-    },
-  }: LayoutChangeEvent): void {
-    // A browser gives no size to a screen that lies under another.
-    if (width > 0 && height > 0) setSize({ width, height });
-  }
-
+  const [size, measure] = useSize();
   return (
     <Panel className="mx-4 mb-3 flex-1">
       <View className="flex-1" onLayout={measure} testID="map-frame">

@@ -10,11 +10,12 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Position } from '@/src/contract/common';
+import { zoomed } from '@/src/domain/map/camera';
 import type { Camera, Viewport } from '@/src/domain/shapes/viewport';
 import { useCameraLink } from '@/src/hooks/map/useCameraLink';
 import { useLiveSpot } from '@/src/hooks/map/useLiveSpot';
 import { usePlanGesture } from '@/src/hooks/map/usePlanGesture';
-import { useWheelZoom } from '@/src/hooks/map/useWheelZoom';
+import { useWheelZoom } from '@/src/hooks/useWheelZoom';
 import { PlanDrawing } from './PlanDrawing';
 import { OVERSCAN, useDrawing, type SurfaceProps } from './surface';
 
@@ -89,7 +90,7 @@ export function PlanView(surface: SurfaceProps): ReactNode {
   const live = useSharedValue(camera);
   const report = useCameraLink(camera, onCamera, (wanted) => live.set(wanted));
   const gesture = usePlanGesture(live, size, report, onTap);
-  const frame = useWheelZoom(live, report);
+  const frame = useWheelZoom(live, zoomed, report);
 
   return (
     <View ref={frame} className="absolute inset-0 bg-surface">

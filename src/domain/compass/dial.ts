@@ -17,6 +17,8 @@ export interface DialDesign {
   rings: readonly RingId[];
   /** Open in the middle and translucent, to lie over a picture. */
   clear: boolean;
+  /** Keeps a clear dial's lacquer opaque, for one that is faded as a whole. */
+  solid?: boolean;
 }
 
 export const basicDial: DialDesign = { rings: basicRings, clear: false };
@@ -61,7 +63,7 @@ export function faceMarks(design: DialDesign): Mark[] {
   return [
     filled(
       bandPath({ inner: centre, outer: RIM }),
-      design.clear ? dialColours.clearLacquer : dialColours.lacquer,
+      design.clear && !design.solid ? dialColours.clearLacquer : dialColours.lacquer,
     ),
     ...bands.flatMap(([id, band]) => ringMarks(id, band)),
     ...scaleMarks(scale),

@@ -4,12 +4,14 @@ import { Linking } from 'react-native';
 import type { ImageRef } from '@/src/contract/images';
 import { CodedError, hasCode } from '@/src/domain/errors';
 import type { ImageUse } from '@/src/domain/images/limits';
-import type { PickSource } from '@/src/services/images/sources';
+import type { PickedFile, PickOptions, PickSource } from '@/src/services/images/sources';
 import { useConfirm } from '../useConfirm';
 import { useAccount } from '../useServices';
 import { useToast } from '../useToast';
 
 export interface ImagePicker {
+  /** Opens a picker and takes nothing in. It tells the user of a failure, and never rejects. */
+  choose(source: PickSource, options: PickOptions): Promise<PickedFile[]>;
   /** Resolves to the pictures that were taken in, and tells the user about any that were not. It never rejects. */
   pick(source: PickSource, limit?: number): Promise<ImageRef[]>;
   /** True while the chosen pictures are being taken in. */
@@ -33,8 +35,11 @@ export function usePickImages(use: ImageUse = 'photo'): ImagePicker {
     if (wanted) await Linking.openSettings().catch(toast.error);
   }
 
+  const choose: ImagePicker['choose'] = async (source, options) =>
+    (await images.choose(source, options).catch(explain)) ?? [];
+
   async function pick(source: PickSource, limit = 1): Promise<ImageRef[]> {
-    const files = (await images.choose(source, { limit }).catch(explain)) ?? [];
+    const files = await choose(source, { limit });
     if (files.length > limit) toast.error(new CodedError('images.too_many', { count: files.length - limit }));
     const added: ImageRef[] = [];
     setBatches((count) => count + 1);
@@ -46,5 +51,5 @@ export function usePickImages(use: ImageUse = 'photo'): ImagePicker {
     return added;
   }
 
-  return { pick, busy: batches > 0 };
+  return { choose, pick, busy: batches > 0 };
 }

@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { Easing, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -6,6 +6,7 @@ import type { Planar } from '@/src/domain/geodesy/plane';
 import type { Size } from '@/src/domain/images/sizes';
 import { panned, zoomed } from '@/src/domain/map/camera';
 import type { Camera } from '@/src/domain/shapes/viewport';
+import { useSteady } from '../useSteady';
 
 /** A gloved thumb is slow. */
 const LONGEST_TAP_MS = 3000;
@@ -13,15 +14,6 @@ const LEAST_FLING_SPEED = 300;
 const GLIDE = { duration: 360, easing: Easing.out(Easing.cubic) };
 /** A cubic ease starts at three times its mean speed, so the glide takes over at the finger's. */
 const GLIDE_REACH_S = GLIDE.duration / 3000;
-
-/** A gesture takes on new callbacks a moment late. This one stays the same and calls the latest. */
-function useSteady<Value>(listener: (value: Value) => void): (value: Value) => void {
-  const latest = useRef(listener);
-  useLayoutEffect(() => {
-    latest.current = listener;
-  });
-  return useCallback((value) => latest.current(value), []);
-}
 
 export function usePlanGesture(
   live: SharedValue<Camera>,

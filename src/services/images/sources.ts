@@ -8,6 +8,8 @@ export interface PickedFile {
   uri: string;
   name?: string;
   mimeType?: string;
+  /** In bytes. */
+  size?: number;
 }
 
 export interface PickOptions {

@@ -1,14 +1,14 @@
 import { useEffect, useRef, type RefObject } from 'react';
 import { Platform, type View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
-import { zoomed } from '@/src/domain/map/camera';
-import type { Camera } from '@/src/domain/shapes/viewport';
+import type { Spot } from '@/src/domain/shapes/viewport';
 
 const REST_MS = 120;
 
 /** In a browser, the wheel or a touchpad's pinch zooms about the pointer. The result is the ref for the view. */
-export function useWheelZoom(
+export function useWheelZoom<Camera>(
   live: SharedValue<Camera>,
+  zoomed: (camera: Camera, factor: number, fromMiddle: Spot) => Camera,
   onRest: (camera: Camera) => void,
 ): RefObject<View | null> {
   const frame = useRef<View>(null);
@@ -31,7 +31,7 @@ export function useWheelZoom(
       clearTimeout(timer);
       element.removeEventListener('wheel', onWheel);
     };
-  }, [live, onRest]);
+  }, [live, zoomed, onRest]);
 
   return frame;
 }
