@@ -6,6 +6,8 @@ const { withNativeWind } = require('nativewind/metro');
 module.exports = (projectRoot) => {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [__dirname];
+  // The character maps of pdf.js.
+  config.resolver.assetExts.push('bcmap');
   return withNativeWind(config, {
     input: path.join(__dirname, 'global.css'),
     configPath: path.join(__dirname, 'tailwind.config.js'),

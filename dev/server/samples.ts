@@ -1,11 +1,18 @@
 import type { ServerContext } from '@/server/context';
 import { addCommunitySamples } from '../community/samples';
+import { addFloorplanSamples } from '../floorplan/samples';
 import { addMembershipSamples } from '../membership/samples';
 import { addProjectsSamples } from '../projects/samples';
 import { addShopSamples } from '../shop/samples';
 import { addSampleUsers } from './sampleUsers';
 
-const samples = [addMembershipSamples, addProjectsSamples, addShopSamples, addCommunitySamples];
+const samples = [
+  addMembershipSamples,
+  addProjectsSamples,
+  addFloorplanSamples,
+  addShopSamples,
+  addCommunitySamples,
+];
 
 /** Fills a database that has no users yet with the test logins and their data. */
 export async function addSamples(context: ServerContext): Promise<void> {

@@ -19,7 +19,7 @@ export interface Guides {
   pointer: Pointer | null;
 }
 
-function stepFrom({ x, y }: Spot, turnDeg: number, length: number): Spot {
+export function stepFrom({ x, y }: Spot, turnDeg: number, length: number): Spot {
   'worklet';
   const radians = (turnDeg * Math.PI) / 180;
   return { x: x + length * Math.sin(radians), y: y - length * Math.cos(radians) };

@@ -15,6 +15,8 @@ export interface Projection extends Spot {
   scale: number;
 }
 
+export const AS_IT_IS: Projection = { x: 0, y: 0, scale: 1 };
+
 export function freshOverlay(image: ImageRef, north: North): Overlay {
   return {
     image,
@@ -24,7 +26,7 @@ export function freshOverlay(image: ImageRef, north: North): Overlay {
     scale: 0.9,
     offsetX: image.width / 2,
     offsetY: image.height / 2,
-    opacity: 0.9,
+    opacity: 0.85,
     sectors: 8,
     outline: [],
   };

@@ -1,0 +1,3 @@
+export { FloorPlanScreen } from './FloorPlanScreen';
+export { OverlayRow } from './OverlayRow';
+export { OverlayScreen } from './OverlayScreen';
