@@ -1,6 +1,7 @@
 import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { surfaceDistance } from '@/src/domain/geodesy/lines';
 import { readKml, readWorkbook } from '../support/exportReaders';
+import { anOverlay } from '../support/floorplan';
 import { aBuilding } from '../support/rows';
 import { outputAt } from '../support/rtk';
 import { aChart, aChosenDate } from '../support/study';
@@ -70,7 +71,7 @@ test(
   DELIVER,
   async ({ page }) => {
     const antenna = { lat: 13.73182825, lon: 100.64473792, h: -20 };
-    const log = Array.from({ length: 300 }, (_, at) => outputAt(at / 10, { antenna })).join('');
+    const log = Array.from({ length: 300 }, (_, at) => outputAt(at, { antenna })).join('');
     await createProject(page);
     await button(page, 'Back').click();
     await tab(page, 'Home').click();
@@ -87,6 +88,8 @@ test(
     await expectStatus(page, 'Fixed');
     await choice(page, 'Point').click();
     await button(page, 'Capture').click();
+    await choice(page, '1.8 m').click();
+    await button(page.getByRole('dialog'), 'Save').click();
     await expect(tableRows(page, 'Points')).toHaveCount(1);
     await button(page, 'Save').click();
     await createInPicker(page);
@@ -152,7 +155,7 @@ test(
     await expect(button(page, 'Export PDF')).toBeDisabled();
     await field(page, 'Longitude of the meridian').fill('117°0′12.96″E');
     expect(String((await download(page, 'DXF')).content)).toContain(
-      'POINTS\r\n10\r\n500000.0000\r\n20\r\n2728',
+      'AcDbPoint\r\n10\r\n500000.0000\r\n20\r\n2728',
     );
 
     await expireMembership(page);
@@ -170,6 +173,7 @@ test('the report prints on A4 with numbered pages and repeated table heads', DEL
   await addRow(page, 'chosenDate', aChosenDate({ projectId }));
   await goOffline(page);
   const image = await addPicture(page);
+  await addRow(page, 'overlay', anOverlay({ buildingId, image }));
   await addRow(page, 'photo', { buildingId, image, caption: 'South front', sortKey: 1 });
   await addRow(page, 'photo', {
     buildingId,
@@ -187,7 +191,7 @@ test('the report prints on A4 with numbered pages and repeated table heads', DEL
   });
   const pages = await pagesOf(pdf);
   expect(pages.map(({ text }) => text).join('')).toMatch(
-    /County survey.*Site plan.*100\.0 m².*South front.*Main hall chart.*Moving in/,
+    /County survey.*Site plan.*100\.0 m².*South front.*Ground floor.*Main hall chart.*Moving in/,
   );
   for (const [at, { text, sizeMm }] of pages.entries()) {
     expect(sizeMm).toEqual([210, 297]);

@@ -75,14 +75,14 @@ test('GDAL finds the points, layers, labels and area of the DXF', async () => {
   const file = await exportOf(aSurveyedSite(`${ODD_NAME}\n0\nEOF`), 'dxf', { language: 'zh-Hans' });
   const features = ogrinfo(file);
   const on = (layer) => features.filter(({ Layer }) => Layer === layer);
-  const points = features.filter(({ type, Text }) => type === 'POINT' && !Text);
+  const points = features.filter(({ type, Layer }) => type === 'POINT' && Layer.startsWith('POINTS'));
   expect(points.map(({ at }) => at)).toEqual(PLACES);
   expect(on('POINTS_CONSTRUCTED')).toMatchObject([{ at: [0, 10, 0] }]);
   expect(
     on('POINT_NAMES')
       .map(({ Text }) => Text)
       .slice(3),
-  ).toEqual(['P4（推算点）', '正厅 <&"\'> ]]> ? 0 EOF', '=1+1']);
+  ).toEqual(['P4（推算点）', '正厅 <&"\'> ]]> ? 0 EOF', '=1+1', 'A1']);
   expect(
     on('NOTES')
       .map(({ Text }) => Text)

@@ -29,7 +29,10 @@ export function aSite({ project, building } = {}) {
 export function tapedSquare() {
   const points = somePoints(SQUARE.slice(0, 3));
   const taped = { method: 'offsets', fromIds: [points[0].id, points[1].id], lengthsM: [0, 10], side: 'left' };
-  return [...points, aPoint([0, 10], { name: 'P4', ...construct(points, taped).value })];
+  return [
+    ...points,
+    aPoint([0, 10], { name: 'P4', ...construct(points, taped, points[2].capturedAt).value }),
+  ];
 }
 
 /** A hall with that square, a facing and a reading, and a gate with an axis, two stakes and a check. */

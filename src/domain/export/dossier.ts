@@ -2,7 +2,7 @@ import type { Position } from '@/src/contract/common';
 import type { Row } from '@/src/contract/rows';
 import type { SurveyPoint } from '@/src/contract/survey';
 import { inGalleryOrder } from '../projects/photos';
-import type { Shape } from '../shapes/shape';
+import { pointShape, type Shape } from '../shapes/shape';
 import { drawingOriginOf, siteShapes } from '../shapes/siteShapes';
 import { checkResultsOf, type CheckResult } from '../survey/checks';
 import { placePoints, resultsOf, type Results } from '../survey/results';
@@ -129,4 +129,9 @@ export const pointCount = ({ records }: DossierBuilding): number =>
 export function largestArea({ records }: DossierBuilding): number | null {
   const areas = records.flatMap(({ results }) => results.areaM2 ?? []);
   return areas.length > 0 ? Math.max(...areas) : null;
+}
+
+/** The point that an axis runs through. It is not one of the record's points, but a builder sets out from it. */
+export function axisOriginShapes({ shapes: [axis], axisOrigin }: DossierRecord): Shape[] {
+  return axis && axisOrigin ? [pointShape(axisOrigin, axis.row)] : [];
 }

@@ -5,7 +5,7 @@ import { originFor } from '../survey/origin';
 import { crossesItself } from '../survey/outline';
 import { cornersOf, placePoints } from '../survey/results';
 import { offsetsFrom } from '../survey/stakeout';
-import { arrowAlong, type Arrow, type PathShape, type Shape, type ShapeRow } from './shape';
+import { arrowAlong, pointShape, type Arrow, type PathShape, type Shape, type ShapeRow } from './shape';
 
 const SHORTEST_AXIS_M = 5;
 
@@ -41,17 +41,7 @@ export function recordShapes(record: NamedMeasurement, projectOrigin: Position |
   const shapes: Shape[] = [];
   if (axis) shapes.push({ key: `${id}/axis`, row, name, type: 'axis', ...axisArrow(axis, points, origin) });
   if (path) shapes.push({ key: `${id}/path`, row, name, ...path });
-  for (const point of points) {
-    shapes.push({
-      key: `${id}/${point.id}`,
-      row,
-      name: point.name,
-      type: 'point',
-      vertices: [point],
-      constructed: point.construction !== undefined,
-    });
-  }
-  return shapes;
+  return [...shapes, ...points.map((point) => pointShape(point, row))];
 }
 
 /** The shapes of a draft or a preview, which stand for no row. */

@@ -52,6 +52,24 @@ export interface ArrowShape extends Drawn, Arrow {
 
 export type Shape = PointShape | PlaceShape | PathShape | ArrowShape;
 
+/** What a legend tells apart. */
+export type ShapeSymbol = Shape['type'] | 'constructed';
+
+export const symbolOf = (shape: Shape): ShapeSymbol =>
+  shape.type === 'point' && shape.constructed ? 'constructed' : shape.type;
+
+export function pointShape(point: SurveyPoint, row: ShapeRow): PointShape {
+  const constructed = point.construction !== undefined;
+  return {
+    key: `${row.id}/${point.id}`,
+    row,
+    name: point.name,
+    type: 'point',
+    vertices: [point],
+    constructed,
+  };
+}
+
 export const verticesOf = (shapes: readonly Shape[]): Vertex[] =>
   shapes.flatMap(({ vertices }): Vertex[] => vertices);
 

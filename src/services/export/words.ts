@@ -12,6 +12,7 @@ export interface ExportWords {
   bearings: BearingText;
   survey: SurveyText;
   study: Words;
+  floorplan: TFunction<'floorplan'>;
 }
 
 export function exportWords(translator: i18n, areaInMu: boolean): ExportWords {
@@ -23,6 +24,7 @@ export function exportWords(translator: i18n, areaInMu: boolean): ExportWords {
     bearings: bearingText(bearings),
     survey: surveyText(translator.getFixedT(language, 'survey'), areaInMu),
     study: studyWords(translator.getFixedT(language, 'study'), bearings),
+    floorplan: translator.getFixedT(language, 'floorplan'),
   };
 }
 

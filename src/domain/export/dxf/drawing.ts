@@ -60,6 +60,7 @@ export function dxfOf({ layers, view, markM, entities }: Drawing): string {
   const header = section(
     'HEADER',
     groups(9, '$ACADVER', 1, 'AC1015'),
+    groups(9, '$DWGCODEPAGE', 3, 'ANSI_1252'),
     groups(9, '$HANDSEED', 5, nextHandle()),
     groups(9, '$INSUNITS', 70, METRES),
     groups(9, '$MEASUREMENT', 70, 1),

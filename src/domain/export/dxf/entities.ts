@@ -20,9 +20,8 @@ export interface Lettering {
   widthM?: number;
 }
 
-const LONGEST_VALUE = 250;
-/** Parts of a longer text that fit a value even if all escapes, and cut none in two. */
-const PIECES = /(?:\\U\+.{4}|\\P|.){1,35}/g;
+/** A value holds 250 characters, and must not end inside an escape. */
+const PIECES = /.{1,250}(?<!\\U?|\\U\+.{0,3})/g;
 
 /** ASCII alone, so that no code page matters. `%`, `\`, `^` and braces would start formatting codes. */
 function escaped(text: string): string {
@@ -50,8 +49,7 @@ export function textEntity(
   paragraphs: string[],
   { at, anchor, heightM, widthM = 0 }: Lettering,
 ): Entity {
-  const text = paragraphs.map(escaped).join('\\P');
-  const pieces = (text.length > LONGEST_VALUE && text.match(PIECES)) || [text];
+  const pieces = paragraphs.map(escaped).join('\\P').match(PIECES) ?? [''];
   const body = [
     groups(100, 'AcDbMText'),
     xy(10, at),

@@ -1,5 +1,5 @@
 import { LENGTH_DECIMALS, plainNumber } from '@/src/domain/export/columns';
-import { titleOf, type DossierRecord } from '@/src/domain/export/dossier';
+import { axisOriginShapes, titleOf, type DossierRecord } from '@/src/domain/export/dossier';
 import { dxfOf } from '@/src/domain/export/dxf/drawing';
 import {
   pointEntity,
@@ -9,7 +9,7 @@ import {
   type Lettering,
 } from '@/src/domain/export/dxf/entities';
 import type { Planar } from '@/src/domain/geodesy/plane';
-import { verticesOf, type Shape, type Vertex } from '@/src/domain/shapes/shape';
+import { symbolOf, verticesOf, type Shape, type ShapeSymbol, type Vertex } from '@/src/domain/shapes/shape';
 import { extentOf, roundStep, type Extent } from '@/src/domain/shapes/viewport';
 import { formatArea } from '@/src/domain/survey/units';
 import { basisLines } from '../basis';
@@ -24,15 +24,16 @@ const LAYERS = {
   POINT_HEIGHTS: 8,
   LINES: 4,
   OUTLINES: 3,
-  AXES: 5,
+  AXES: 150,
   FACINGS: 1,
   ROUGH_POSITIONS: 30,
   LABELS: 7,
   NOTES: 7,
 };
 
-const SHAPE_LAYERS: Record<Shape['type'], keyof typeof LAYERS> = {
+const SHAPE_LAYERS: Record<ShapeSymbol, keyof typeof LAYERS> = {
   point: 'POINTS',
+  constructed: 'POINTS_CONSTRUCTED',
   place: 'ROUGH_POSITIONS',
   line: 'LINES',
   polygon: 'OUTLINES',
@@ -64,15 +65,14 @@ function label(
   return textEntity(layer, [text], { at: { e: e + pen.letterM, n }, anchor, heightM: pen.letterM });
 }
 
-function shapeEntities(shape: Shape, pen: Pen): Entity[] {
-  const layer = SHAPE_LAYERS[shape.type];
+function shapeEntities(shape: Shape, pen: Pen, layer = SHAPE_LAYERS[symbolOf(shape)]): Entity[] {
   const name = shapeLabel(shape, pen.words);
   switch (shape.type) {
     case 'point': {
       const [at, z] = [pen.xy(shape.vertices[0]), pen.z(shape.vertices[0])];
       const below = { e: at.e, n: at.n - pen.letterM / 2 };
       return [
-        pointEntity(shape.constructed ? 'POINTS_CONSTRUCTED' : layer, at, z),
+        pointEntity(layer, at, z),
         label('POINT_NAMES', name, at, 'bottomLeft', pen),
         label('POINT_HEIGHTS', plainNumber(z, LENGTH_DECIMALS), below, 'topLeft', pen),
       ];
@@ -93,11 +93,17 @@ function shapeEntities(shape: Shape, pen: Pen): Entity[] {
   }
 }
 
-function recordEntities(
-  { building, record, results: { areaM2 }, shapes }: DossierRecord,
-  pen: Pen,
-): Entity[] {
-  const entities = shapes.flatMap((shape) => shapeEntities(shape, pen));
+function recordEntities(part: DossierRecord, pen: Pen): Entity[] {
+  const {
+    building,
+    record,
+    results: { areaM2 },
+    shapes,
+  } = part;
+  const entities = [
+    ...shapes.flatMap((shape) => shapeEntities(shape, pen)),
+    ...axisOriginShapes(part).flatMap((shape) => shapeEntities(shape, pen, 'AXES')),
+  ];
   const path = shapes.find(({ type }) => type === 'line' || type === 'polygon');
   if (!path) return entities;
   const caption = [building.name, dotted(record.name, areaM2 !== null && formatArea(areaM2))];

@@ -8,7 +8,7 @@ import {
   type DossierRecord,
 } from '@/src/domain/export/dossier';
 import { markup, type Content, type Markup } from '@/src/domain/export/markup';
-import type { PointShape, Shape } from '@/src/domain/shapes/shape';
+import { symbolOf, type PointShape, type Shape, type ShapeSymbol } from '@/src/domain/shapes/shape';
 import { signedArea } from '@/src/domain/survey/outline';
 import { basisLines } from '../basis';
 import { facingOf } from '../facing';
@@ -20,7 +20,7 @@ type Fields = [name: string, column: Column<PointEntry>][];
 
 /** The dark theme's colours, which stand out on aerial pictures. */
 const { primary, warning, danger, position } = paletteOf('jade', 'dark');
-const COLOURS: Record<Shape['type'] | 'constructed', string> = {
+const COLOURS: Record<ShapeSymbol, string> = {
   point: primary,
   line: primary,
   polygon: primary,
@@ -98,9 +98,8 @@ function geometryOf(shape: Shape): Markup {
 }
 
 function placemarkOf(shape: Shape, { words }: Job, data?: Markup): Markup {
-  const style = shape.type === 'point' && shape.constructed ? 'constructed' : shape.type;
   const name = shapeLabel(shape, words);
-  return markup`<Placemark><name>${name}</name><styleUrl>#${style}</styleUrl>${data}${geometryOf(shape)}</Placemark>\n`;
+  return markup`<Placemark><name>${name}</name><styleUrl>#${symbolOf(shape)}</styleUrl>${data}${geometryOf(shape)}</Placemark>\n`;
 }
 
 const folderOf = (name: string, content: Content): Markup =>

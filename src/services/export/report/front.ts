@@ -84,11 +84,10 @@ function buildingTable(job: Job): Content {
 export function frontPage(job: Job): Markup {
   const { shapes, buildings } = job.dossier;
   const { t } = job.words;
-  const drawn = shapes.length > 0;
-  return markup`<section class="${drawn && 'front'}">
+  return markup`<section>
 ${titleBlock(job)}
-${drawn && whole(heading(3, t('report.plan')), sitePlan(job))}
+${shapes.length > 0 && sitePlan(job)}
 ${buildings.length > 1 && [heading(3, t('sheets.buildings')), buildingTable(job)]}
-${heading(3, t('report.basis'))}${factList(basisOf(job, { heights: t('pdf.heights') }), 'wide')}
+${whole(heading(3, t('report.basis')), factList(basisOf(job, { heights: t('pdf.heights') }), 'wide'))}
 </section>`;
 }

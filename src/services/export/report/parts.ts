@@ -2,7 +2,7 @@ import { markup, type Content, type Markup } from '@/src/domain/export/markup';
 import type { Job } from '../job';
 
 /** A table this short moves to the next page rather than break. */
-const SHORT_TABLE = 8;
+const SHORT_TABLE = 9;
 const BLOCK_ROWS = 20;
 
 /** One whose value is absent is left out. */
@@ -22,6 +22,9 @@ export const footnote = (text: Content): Content => text && markup`<p class="qui
 
 /** Content that no page break may part, such as a heading and what follows it. */
 export const whole = (...content: Content[]): Markup => markup`<div class="whole">${content}</div>`;
+
+/** Like `whole`, and it also stays with the start of whatever comes next. */
+export const opening = (...content: Content[]): Markup => markup`<div class="opening">${content}</div>`;
 
 export const beside = (picture: Content, ...text: Content[]): Content =>
   picture ? markup`<div class="beside">${picture}<div>${text}</div></div>` : text;

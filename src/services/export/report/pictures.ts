@@ -1,21 +1,26 @@
 import type { ImageRef } from '@/src/contract/images';
+import { marksSvg } from '@/src/domain/compass/dialSvg';
 import type { DossierBuilding } from '@/src/domain/export/dossier';
 import { markup, type Content } from '@/src/domain/export/markup';
+import { overlayMarks } from '@/src/domain/floorplan/marks';
 import { formatMinute } from '@/src/domain/text/dates';
+import { legendOf } from '../../floorplan/legend';
 import type { Job } from '../job';
 import { dotted } from '../words';
-import { heading, inBlocks, whole } from './parts';
+import { footnote, heading, inBlocks, whole } from './parts';
 
-/** In pixels: about 300 an inch at half a page's width. */
+/** In pixels: about 300 an inch at half a page's width, and at all of it. */
 const PHOTO_SIDE = 1000;
+const PLAN_SIDE = 2000;
+const TALLEST_PLAN_MM = 200;
 
 interface Photo {
   image: ImageRef;
   caption: string;
 }
 
-export const pictureCount = ({ photos, readings }: DossierBuilding): number =>
-  photos.length + readings.filter(({ image }) => image).length;
+export const pictureCount = ({ photos, readings, overlays }: DossierBuilding): number =>
+  photos.length + readings.filter(({ image }) => image).length + overlays.length;
 
 function photosOf({ photos, readings }: DossierBuilding, { words: { t, bearings } }: Job): Photo[] {
   return [
@@ -42,6 +47,22 @@ async function photoSection(part: DossierBuilding, job: Job): Promise<Content> {
   );
 }
 
+function overlaySections({ overlays, building: { facing } }: DossierBuilding, job: Job): Promise<Content> {
+  const { t, floorplan, bearings } = job.words;
+  return job.pacer.each(overlays, async (overlay) => {
+    const uri = await job.pictureOf(overlay.image, PLAN_SIDE);
+    if (!uri) return null;
+    const { width, height } = overlay.image;
+    const dial = { source: marksSvg(overlayMarks(overlay, facing), `0 0 ${width} ${height}`) };
+    const widestMm = Math.ceil((TALLEST_PLAN_MM * width) / height);
+    return whole(
+      heading(3, overlay.name, t('projects:kind.overlay')),
+      markup`<div class="overlay" style="max-width: ${widestMm}mm"><img src="${uri}" alt="">${dial}</div>`,
+      footnote(legendOf(overlay, facing, floorplan, bearings).join('\n')),
+    );
+  });
+}
+
 export async function pictureSections(part: DossierBuilding, job: Job): Promise<Content> {
-  return [await photoSection(part, job)];
+  return [await photoSection(part, job), await overlaySections(part, job)];
 }

@@ -81,7 +81,7 @@ export function stakeTable(origin: SurveyPoint, stakes: SurveyPoint[], job: Job)
       t('survey:guide.offset'),
       ({ stake }) => stake && survey.offset(legOf(stake.rightM, 'right', 'left')),
     ),
-    metres(t('survey:results.rise'), ({ h }) => h - origin.h),
+    metres('Δh', ({ h }) => h - origin.h),
   ];
   return (
     stakes.length > 0 && [table(job, columns, stakes), footnote(t('report.stakes', { name: origin.name }))]

@@ -1,14 +1,14 @@
 import type { Axis } from '@/src/contract/survey';
 import { formatAngle, formatDegrees } from '@/src/domain/bearings/angles';
-import { directionOf, divisionWordingOf } from '@/src/domain/bearings/direction';
-import type { DossierRecord } from '@/src/domain/export/dossier';
+import { directionOf, divisionWordingOf, wordingOf } from '@/src/domain/bearings/direction';
+import { axisOriginShapes, type DossierRecord } from '@/src/domain/export/dossier';
 import { markup, type Content, type Markup } from '@/src/domain/export/markup';
 import type { HeightDifference } from '@/src/domain/survey/results';
 import { formatArea, formatMetres } from '@/src/domain/survey/units';
 import { formatDay } from '@/src/domain/text/dates';
 import type { Job } from '../job';
 import { dotted, type ExportWords } from '../words';
-import { beside, factList, heading, quiet, whole, type Fact } from './parts';
+import { beside, factList, heading, opening, quiet, serif, type Fact } from './parts';
 import { sketch } from './plan';
 import {
   checkTable,
@@ -28,11 +28,13 @@ function heightText({ uM, ellipsoidalM }: HeightDifference, { t }: ExportWords):
 }
 
 function axisFacts({ origin, azimuthDeg, facing }: Axis, { t, bearings }: ExportWords): Fact[] {
+  const direction = directionOf(facing.degrees);
   return [
     [t('survey:results.azimuth'), strong(formatDegrees(azimuthDeg))],
     [t('survey:axis.origin'), origin.name],
-    [t('column.given_as'), bearings.summary(facing)],
-    [t('compass:division.label'), divisionWordingOf(directionOf(facing.degrees))],
+    [t('column.given_as'), bearings.bearing(facing)],
+    [t('column.mountains'), serif(wordingOf(direction))],
+    [t('compass:division.label'), divisionWordingOf(direction)],
     [t('bearings:declination.label'), facing.declinationDeg !== null && formatAngle(facing.declinationDeg)],
   ];
 }
@@ -70,9 +72,9 @@ export function recordSection(part: DossierRecord, job: Job): Markup {
     formatDay(results.points[0]?.capturedAt ?? record.createdAt),
   );
   const facts = record.axis ? axisFacts(record.axis, job.words) : resultFacts(part, job.words);
+  const drawn = [...shapes, ...axisOriginShapes(part)];
 
-  return markup`${heading(3, record.name, detail)}
-${shapes.length > 1 || record.axis ? whole(beside(sketch(shapes), factList(facts))) : null}
+  return markup`${opening(heading(3, record.name, detail), drawn.length > 1 && beside(sketch(drawn), factList(facts)))}
 ${axisOrigin && stakeTable(axisOrigin, results.points, job)}
 ${pointTable(points, job)}
 ${constructionNotes(points, job)}

@@ -11,11 +11,22 @@ import type {
 import { chartReport, dateReport } from '../../study/reports';
 import type { Job } from '../job';
 import { dotted } from '../words';
-import { beside, factList, footnote, heading, paragraph, quiet, table, whole, type Fact } from './parts';
+import {
+  beside,
+  factList,
+  footnote,
+  heading,
+  opening,
+  paragraph,
+  quiet,
+  table,
+  whole,
+  type Fact,
+} from './parts';
 
 const factOf = ({ label, value, reason }: ReportLine): Fact => [
   label,
-  [value, reason && ['\n', quiet(reason)]],
+  [value, value && reason && '\n', reason && quiet(reason)],
 ];
 
 function palaceGrid({ palaces }: PalaceFigure): Markup {
@@ -31,7 +42,7 @@ function cellOf({ cells, marked }: ReportRow, at: number): Content {
   const [first, ...rest] = (cells[at] ?? '').split('\n');
   return [
     marked ? markup`<b>${at === 0 && '▸ '}${first}</b>` : first,
-    rest.map((line) => ['\n', quiet(line)]),
+    rest.map((line) => ['\u2002', quiet(line)]),
   ];
 }
 
@@ -55,7 +66,7 @@ function sectionOf(section: ReportSection, job: Job): Content {
 
 function chapterOf(title: string, entries: (StudyRecord & { report: Report })[], job: Job): Content {
   const reports = entries.map(({ report, ...saved }, at) => [
-    whole(
+    opening(
       at === 0 && heading(2, title),
       heading(3, saved.title, saved.title.includes(report.heading) ? undefined : report.heading),
       markup`<p class="summary">${report.summary}</p>`,
