@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Pool } from 'pg';
 import type { BookDetails, Passage, StaffBook } from '@/src/contract/classics';
 import { FOLD_VERSION } from '@/src/domain/classics/fold';
-import { uuidFrom } from '@/src/domain/classics/ids';
+import { uuidFrom } from '@/src/domain/ids';
 import { QUERY_LENGTH } from '@/src/domain/classics/limits';
 import { partsFor } from '@/src/domain/classics/passages';
 import { foldOnto, nothingFolded, placeOf } from '@/src/domain/classics/search';

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { apiOrigin } from './api/apiOrigin';
+import { newId } from './deviceCrypto';
 import type { Adapters } from './features';
 import { deviceFiles } from './files/deviceFiles';
 import { shareFile } from './files/shareFile';
@@ -29,7 +29,7 @@ export function deviceAdapters(): Adapters {
       shareFile,
       presence: devicePresence,
       languageTags: getLocales().map((locale) => locale.languageTag),
-      newId: randomUUID,
+      newId,
     },
     classics: classicsAdapters,
     compass: compassAdapters,

@@ -111,6 +111,24 @@ test('@sync a second device gets the photos that were taken offline', async ({ p
   await expect(loadedPictures(tablet)).toHaveCount(2);
 });
 
+test('@sync rows and photos are saved and sent without what a browser withholds on plain HTTP', async ({
+  page,
+}) => {
+  await page.addInitScript(() => {
+    delete Navigator.prototype.locks;
+    delete Crypto.prototype.randomUUID;
+    delete Crypto.prototype.subtle;
+  });
+  await signIn(page);
+  await addSite(page);
+  await openBuilding(page);
+  await button(page, 'Add photos').click();
+  await pickPictures(page, button(page, 'Choose from photos'), 1);
+  await expect(loadedPictures(page)).toHaveCount(1);
+  await page.goto('/sync');
+  await expectStatus(page, 'Everything is synced');
+});
+
 test('@sync an API slower than 15 s counts as offline', async ({ page }) => {
   await page.clock.install();
   await signIn(page);

@@ -1,7 +1,4 @@
-/** Shapes 32 hex digits into a version 8 UUID, the version meant for ids that an application derives. */
-export function uuidFrom(hex: string): string {
-  return hex.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
-}
+import { uuidFrom } from '../ids';
 
 /** The same on every device, so that favouring a book on two of them makes one row. */
 export function favoriteId(userId: string, bookId: string): string {

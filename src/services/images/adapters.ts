@@ -1,4 +1,5 @@
-import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
+import { toHex } from '@/src/domain/ids';
+import { sha256 } from '../deviceCrypto';
 import { choose } from './choose';
 import { encode } from './encode';
 import type { ImagesAdapters } from './sources';
@@ -6,8 +7,5 @@ import type { ImagesAdapters } from './sources';
 export const imagesAdapters: ImagesAdapters = {
   choose,
   encode,
-  async checksumOf(bytes) {
-    const hash = new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes));
-    return Array.from(hash, (byte) => byte.toString(16).padStart(2, '0')).join('');
-  },
+  checksumOf: async (bytes) => toHex(await sha256(bytes)),
 };
