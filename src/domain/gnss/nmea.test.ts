@@ -34,6 +34,8 @@ test.each(['', ' ', 'x', 'Infinity'])('a separation of "%s" is unknown, not zero
 test.each([
   ['quality 0', withField(6, '0')],
   ['no time', withField(1, '')],
+  ['a time of 75 minutes', withField(1, '087530.25')],
+  ['a blank latitude', withField(2, ' ')],
   ['no hemisphere', withField(3, '')],
   ['75 minutes', withField(2, '2475.0')],
   ['a latitude past the pole', withField(2, '9100.0')],
@@ -51,6 +53,14 @@ test('takes any talker, either case of checksum and any line end, and needs the 
   const sentence = toSentence(`BD${withField(7, '20').slice(2)}`).trimEnd();
   expect(epochsIn(bytesOf(sentence.replace(/\*../, (sum) => sum.toLowerCase())))).toHaveLength(1);
   expect(epochsIn(bytesOf(sentence.replace('2439', '2438'), '\n', sentence.slice(0, -3), '\n'))).toEqual([]);
+});
+
+test('a GGA may leave out its correction age and base', () => {
+  expect(read(GGA.replace(',1.2,0007', ''))).toMatchObject([{ h: 400, correctionAgeS: null }]);
+});
+
+test('an altitude in feet is not taken for metres', () => {
+  expect(read(withField(10, 'F'))).toMatchObject([{ h: null }]);
 });
 
 test('a sentence that lost fields is dropped even if its checksum fits', () => {

@@ -3,7 +3,7 @@ import { createSentenceScanner } from './sentences';
 
 /** Some receivers send GST less often than GGA, and some send it afterwards. */
 const ACCURACY_HOLDS_MS = 5000;
-/** Up to the correction age. Fewer fields mean that bytes were lost and the checksum matched by chance. */
+/** Up to the correction age. */
 const GGA_FIELDS = 14;
 const LARGEST_VALUE = 1e6;
 
@@ -15,14 +15,15 @@ function numberOf(field: string | undefined): number | null {
   return value < LARGEST_VALUE && -value < LARGEST_VALUE ? value : null;
 }
 
-/** Reads `hhmmss.ss`. */
+/** Reads `hhmmss.ss`, leap seconds included. */
 function timeOf(field: string | undefined): number | null {
   const value = field ? +field : NaN;
   if (!(value >= 0 && value < 240_000)) return null;
   const digits = (value * 1000 + 0.5) | 0;
   const secondsMs = digits % 100_000;
   const hhmm = (digits - secondsMs) / 100_000;
-  return (((hhmm / 100) | 0) * 60 + (hhmm % 100)) * 60_000 + secondsMs;
+  const minutes = hhmm % 100;
+  return minutes < 60 && secondsMs < 61_000 ? (((hhmm / 100) | 0) * 60 + minutes) * 60_000 + secondsMs : null;
 }
 
 /** Reads `dddmm.mm`. NaN if it is none. */
@@ -30,7 +31,7 @@ function degreesOf(field: string): number {
   const value = +field;
   const whole = (value / 100) | 0;
   const minutes = value - whole * 100;
-  return field && value >= 0 && minutes <= 60 ? whole + minutes / 60 : NaN;
+  return (value > 0 || numberOf(field) === 0) && minutes <= 60 ? whole + minutes / 60 : NaN;
 }
 
 function decimalsOf(field: string): number {
@@ -55,7 +56,7 @@ function readGga(gga: string, fields: string[], accuracy: Accuracy | null): Epoc
   const lon = degreesOf(lonField) * (fields[5] === 'E' ? 1 : fields[5] === 'W' ? -1 : NaN);
   const isOnEarth = lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180;
   const place = quality > 0 && timeMs !== null && isOnEarth ? { lat, lon } : null;
-  const altitudeM = numberOf(fields[9]);
+  const altitudeM = fields[10] === 'M' || !fields[10] ? numberOf(fields[9]) : null;
   const geoidSeparationM = numberOf(fields[11]);
   const satellites = numberOf(fields[7]);
   const isRecent = accuracy && timeMs !== null && elapsedMs(accuracy.timeMs, timeMs) <= ACCURACY_HOLDS_MS;
@@ -83,7 +84,8 @@ export function createNmeaReader(onEpoch: (epoch: Epoch) => void): (bytes: Uint8
     const fields = body.split(',', GGA_FIELDS);
     if (type === 'GST') {
       accuracy = readGst(fields);
-    } else if (fields.length >= GGA_FIELDS) {
+    } else if (fields.length === GGA_FIELDS || fields[12] === 'M') {
+      // A GGA may end after the separation's unit. One that is shorter lost bytes, and its checksum fits by chance.
       const epoch = readGga(body, fields, accuracy);
       if (epoch.timeMs !== null && epoch.timeMs === lastTimeMs) return;
       lastTimeMs = epoch.timeMs;

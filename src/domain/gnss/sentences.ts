@@ -38,27 +38,30 @@ function checksumOf(words: Int32Array, from: number, to: number): number {
 export function createSentenceScanner(
   onSentence: (body: string, type: 'GGA' | 'GST') => void,
 ): (bytes: Uint8Array) => void {
-  const window = new Uint8Array(WINDOW_BYTES);
+  const window = new Uint8Array(WINDOW_BYTES + Int32Array.BYTES_PER_ELEMENT);
   const words = new Int32Array(window.buffer);
   let held = 0;
 
   /** Returns where an unfinished last sentence starts. */
-  function scan(filled: Uint8Array, length: number): number {
-    for (let start = filled.indexOf(DOLLAR), next; start >= 0; start = next) {
+  function scan(length: number): number {
+    // The window has a spare word for these two, at which every search ends at the latest.
+    window[length] = DOLLAR;
+    window[length + 1] = STAR;
+    for (let start = window.indexOf(DOLLAR), next; start < length; start = next) {
       if (start + 6 > length) return start;
-      next = filled.indexOf(DOLLAR, start + 1);
-      const last = filled[start + 5];
+      next = window.indexOf(DOLLAR, start + 1);
+      const last = window[start + 5];
       if (last !== A && last !== T) continue;
-      if (filled[start + 4] !== (last === A ? G : S) || filled[start + 3] !== G) continue;
+      if (window[start + 4] !== (last === A ? G : S) || window[start + 3] !== G) continue;
 
-      const star = filled.indexOf(STAR, start + 6);
-      if (star < 0 || star + 3 > (next < 0 ? length : next)) {
-        if (next < 0 && length - start < LONGEST_SENTENCE) return start;
+      const star = window.indexOf(STAR, start + 6);
+      if (star + 3 > next) {
+        if (next === length && length - start < LONGEST_SENTENCE) return start;
         continue;
       }
-      const stated = (HEX_VALUES[filled[star + 1] ?? 0] ?? 0) * 16 + (HEX_VALUES[filled[star + 2] ?? 0] ?? 0);
+      const stated = (HEX_VALUES[window[star + 1] ?? 0] ?? 0) * 16 + (HEX_VALUES[window[star + 2] ?? 0] ?? 0);
       if (star + 3 - start <= LONGEST_SENTENCE && checksumOf(words, start + 1, star) === stated) {
-        onSentence(toLatin1(filled.subarray(start + 1, star)), last === A ? 'GGA' : 'GST');
+        onSentence(toLatin1(window.subarray(start + 1, star)), last === A ? 'GGA' : 'GST');
       }
     }
     return length;
@@ -71,7 +74,7 @@ export function createSentenceScanner(
       return;
     }
     window.set(bytes, held);
-    held = length - scan(window.subarray(0, length), length);
+    held = length - scan(length);
     if (held > 0) window.copyWithin(0, length - held, length);
   };
 }
