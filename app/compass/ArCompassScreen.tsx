@@ -36,7 +36,7 @@ function ArCompass({ buildingId, north: askedNorth, onFailure }: ArCompassProps)
   const { project, building, choose } = useChosenBuilding(buildingId);
   const [stance, setStance] = usePhotoStance(building?.id);
   const live = useLiveFacing({ sight: 'lens', north, stance: stance ?? 'lookingOut' });
-  const shutter = useShutter(useObserve(live, 'camera', buildingId));
+  const shutter = useShutter(useObserve(live, 'camera', building?.id));
   const isLive = useAtomValue(useAccount().compass.statusAtom) === 'live';
   const [camera, setCamera] = useState<{ shoot: Shoot } | null>(null);
   const [picking, setPicking] = useState(false);

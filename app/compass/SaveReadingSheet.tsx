@@ -36,6 +36,10 @@ function SaveForm({ observation, building, onChoose, onClose }: SaveFormProps): 
   const rows = useRows();
   const readings = useReadings();
   const atSite = useDeclination(placeOfProject(rows, building.projectId));
+  // With no position of its own, the reading has the declination of the last known place, which may be far away.
+  const reading = observation.place
+    ? observation
+    : { ...observation, ...withDeclination(observation, atSite.degrees) };
   const [picking, setPicking] = useState(false);
   const [chosenAsFacing, setAsFacing] = useState<boolean>();
   const asFacing = chosenAsFacing ?? !building.facing;
@@ -44,9 +48,7 @@ function SaveForm({ observation, building, onChoose, onClose }: SaveFormProps): 
     schema: (contract) => contract.compassReadingSchema.pick({ note: true }),
     initial: { note: '' },
     async onValid({ note }) {
-      const measured =
-        observation.facing.declinationDeg === null && withDeclination(observation, atSite.degrees);
-      await readings.add({ ...observation, ...measured, buildingId: building.id, note }, asFacing);
+      await readings.add({ ...reading, buildingId: building.id, note }, asFacing);
       onClose();
       toast.success(t('reading.saved', { name: building.name }));
     },
@@ -54,7 +56,7 @@ function SaveForm({ observation, building, onChoose, onClose }: SaveFormProps): 
 
   return (
     <FormSheet title={t('reading.save')} submit={submit} dirty={formState.isDirty} onClose={onClose}>
-      <ReadingSummary reading={observation} />
+      <ReadingSummary reading={reading} />
       <PlaceButton
         project={rows.get('project', building.projectId)}
         building={building}

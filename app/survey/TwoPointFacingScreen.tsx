@@ -1,5 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeclinationDoubt } from '@/src/components/bearings/DeclinationDoubt';
 import { Gated } from '@/src/components/membership/Gated';
 import { FacingResult, ReadingDeviations } from '@/src/components/survey/FacingResult';
 import { PairChooser } from '@/src/components/survey/PairChooser';
@@ -11,7 +12,7 @@ import { Text } from '@/src/components/ui/Text';
 import type { Row } from '@/src/contract/rows';
 import type { SurveyPoint } from '@/src/contract/survey';
 import { horizontalDistance } from '@/src/domain/geodesy/lines';
-import { facingFrom, type Side } from '@/src/domain/survey/facing';
+import { surveyedFacing, type Side } from '@/src/domain/survey/facing';
 import { SHORTEST_BASE_M } from '@/src/domain/survey/limits';
 import { isCaptured, savedPointsIn, suggestedPair } from '@/src/domain/survey/savedPoints';
 import { siteOf } from '@/src/domain/survey/site';
@@ -53,7 +54,7 @@ function FacingForm({ project, building, start }: FacingFormProps): ReactNode {
     .find(({ points }) => points.some(({ id }) => id === from.id));
 
   const tooClose = horizontalDistance(from, to) < SHORTEST_BASE_M;
-  const facing = side && !tooClose ? facingFrom(from, to, side, declination.degrees) : null;
+  const facing = side && !tooClose ? surveyedFacing(from, to, side, declination.degrees) : null;
   const save = useAction(async () => {
     await store.update('building', building.id, { facing });
     toast.success(t('facing.saved', { name: building.name }));
@@ -99,6 +100,11 @@ function FacingForm({ project, building, start }: FacingFormProps): ReactNode {
         />
       )}
       {facing && <FacingResult facing={facing} />}
+      <DeclinationDoubt
+        usedDeg={declination.degrees}
+        site={from}
+        onCorrect={() => declination.setTyped(null)}
+      />
       {facing && [from, to].some(({ accuracySource }) => accuracySource === 'spread') && (
         <Notice text={t('facing.from_spread')} />
       )}

@@ -232,3 +232,22 @@ test('the camera explains a refusal, and then saves a photo with the reading bur
   expect(await shareOf(gold, [306, 58, 16, 16])).toBeLessThan(0.1);
   expect(await shareOf(ivory, [120, 400, 400, 75])).toBeGreaterThan(0.05);
 });
+
+test('a reading with no position takes the declination of its building, not of the last known place', async ({
+  page,
+}) => {
+  await addSite(page, { project: { origin: { lat: -33.87, lon: 151.21, h: 0 } } });
+  await openCompass(page, { headingDeg: 100 });
+  await button(page, 'Declination').click();
+  await button(page, 'Coordinates').click();
+  await field(page, 'Latitude').fill('39.9');
+  await field(page, 'Longitude').fill('116.4');
+  await button(sheet(page), 'Save').click();
+  await button(page, 'Back').click();
+  await button(page, 'Save').click();
+  await button(sheet(page), 'Save').click();
+  await expect(shown(page, 'Reading saved to Main hall')).toBeVisible();
+
+  const [{ facing }] = (await savedSite(page)).readings;
+  expect(facing).toMatchObject({ magneticDeg: expect.closeTo(100), trueDeg: expect.closeTo(113, 0) });
+});

@@ -1,5 +1,5 @@
 import { typedObservation } from '@/src/domain/compass/reading';
-import { addRow, button, choice, expect, figure, shown, signIn, test } from './support/app';
+import { addRow, button, choice, expect, field, figure, shown, signIn, test } from './support/app';
 import { makeMember, upsell } from './support/membership';
 import { chip, moveTo, quickConnect, setReceiver, SITE } from './support/rtk';
 import { addSurveyedSite, setAxisHere, tableRows } from './support/survey';
@@ -73,6 +73,28 @@ test("a stake goes in on the building's axis, and is checked later", async ({ pa
     '4.0',
     '0.0',
   ]);
+});
+
+test('an axis questions a declination that does not fit its site, and a new facing takes the right one', async ({
+  page,
+}) => {
+  const facing = {
+    degrees: 185,
+    north: 'magnetic',
+    declinationDeg: 5,
+    source: 'typed',
+    uncertaintyDeg: null,
+  };
+  await addSurveyedSite(page, { building: { facing } });
+  await button(page, 'Stake-out').click();
+  await button(page, 'Set the axis').click();
+  const corrections = [() => button(page, /^Use −/).click(), () => field(page, 'Facing').fill('185.0')];
+  for (const correct of corrections) {
+    await button(page, /Use the building's/).click();
+    await expect(shown(page, 'This uses a declination of 5.0°')).toBeVisible();
+    await correct();
+    await expect(shown(page, /185.0° magnetic = 180.\d° true/)).toBeVisible();
+  }
 });
 
 test('a member finds a facing from two points and saves it to the building', async ({ page }) => {

@@ -93,6 +93,25 @@ test('unsaved points are offered after a restart, and take a taped corner', asyn
   await expect(figure(page, 'Horizontal area')).toContainText('24.0 m²');
 });
 
+test('after another tab has saved its draft, Measure goes on in a new one', async ({ page }) => {
+  const { buildingId } = await addSite(page);
+  const otherTab = await page.context().newPage();
+  await otherTab.goto('/measure');
+  await page.bringToFront();
+  await startMeasuring(page);
+  await capturePoints(page, SQUARE.slice(0, 2));
+  await expect(shown(otherTab, '2 unsaved points')).toBeVisible();
+  await button(otherTab, 'Restore').click();
+  await button(otherTab, 'Save').click();
+
+  await expect(tableRows(page, 'Points')).toHaveCount(0);
+  await capturePoints(page, [[3, 4]]);
+  await button(page, 'Save').click();
+  await otherTab.goto(`/buildings/${buildingId}`);
+  await expect(button(otherTab, /Area 1.*2 points/)).toBeVisible();
+  await expect(button(otherTab, /Area 2.*1 point/)).toBeVisible();
+});
+
 test('Measure warns of another correction source, and asks about a point far from the origin', async ({
   page,
 }) => {

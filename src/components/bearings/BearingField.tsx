@@ -13,6 +13,7 @@ import { northSetting } from '@/src/services/settings';
 import { Choices } from '../ui/Choices';
 import { NumberField } from '../ui/NumberField';
 import { Text } from '../ui/Text';
+import { DeclinationDoubt } from './DeclinationDoubt';
 import { DeclinationField } from './DeclinationField';
 import { MountainPicker } from './MountainPicker';
 import { NorthChoices } from './NorthChoices';
@@ -77,7 +78,7 @@ export function BearingField({
   const { north, declinationDeg: ownDeclination } = value ?? draft;
   const declinationDeg = ownDeclination ?? declination.degrees;
   const isAsTyped = draft.degrees !== null && wrapDegrees(draft.degrees) === value?.degrees;
-  const lacksDeclination = needs !== undefined && needs !== north && declinationDeg === null;
+  const converts = needs !== undefined && needs !== north;
 
   function change(changes: Partial<Draft>, blank = !value): void {
     const { degrees, ...frame } = { degrees: value?.degrees ?? null, north, declinationDeg, ...changes };
@@ -86,6 +87,17 @@ export function BearingField({
       degrees === null ? null : { ...frame, degrees: wrapDegrees(degrees) },
       degrees === null && blank,
     );
+  }
+
+  /** A new direction takes the present declination, unless that is only the model's for wherever the user last was. */
+  function enter(degrees: number | null, blank?: boolean): void {
+    const presentDeg = site ? declination.degrees : declination.typedDeg;
+    change({ degrees, declinationDeg: presentDeg ?? declinationDeg }, blank);
+  }
+
+  function returnToModel(modelDeg: number): void {
+    if (declination.doubt) declination.setTyped(null);
+    change({ declinationDeg: modelDeg });
   }
 
   function chooseWay(chosen: Way): void {
@@ -127,21 +139,20 @@ export function BearingField({
           max={360}
           prepare={plainDegrees}
           value={isAsTyped ? draft.degrees : value && roundDegrees(value.degrees)}
-          onChange={(degrees, blank) => change({ degrees }, blank)}
+          onChange={enter}
           error={error}
         />
       ) : (
-        <MountainPicker
-          degrees={value?.degrees ?? null}
-          onChange={(degrees) => change({ degrees })}
-          error={error}
-        />
+        <MountainPicker degrees={value?.degrees ?? null} onChange={enter} error={error} />
       )}
       <NorthChoices value={north} onChange={chooseNorth} />
-      {(lacksDeclination || answering) && (
+      {((converts && declinationDeg === null) || answering) && (
         <DeclinationField hint={t('declination.needed')} value={declinationDeg} onChange={answer} />
       )}
       {value && <Summary bearing={{ ...value, declinationDeg }} />}
+      {converts && site && (
+        <DeclinationDoubt usedDeg={declinationDeg} site={site} onCorrect={returnToModel} />
+      )}
     </View>
   );
 }

@@ -2,7 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Construction, Measurement, SurveyPoint } from '@/src/contract/survey';
 import { horizontalDistance } from '@/src/domain/geodesy/lines';
-import { construct, type Corner, type Solved } from '@/src/domain/survey/construction';
+import type { CapturedPoint } from '@/src/domain/gnss/capturedPoint';
+import { construct, type Solved } from '@/src/domain/survey/construction';
 import { LONGEST_TAPE_M, SHORTEST_BASE_M } from '@/src/domain/survey/limits';
 import { addPoint, newPoint, type Revision } from '@/src/domain/survey/revisions';
 import { isCaptured } from '@/src/domain/survey/savedPoints';
@@ -49,11 +50,11 @@ export function ConstructSheet({
 
   const fromIds: [string, string] = [from.id, to.id];
 
-  const solveFor = (chosen: Construction['side']): Solved<Corner> | null =>
+  const solveFor = (chosen: Construction['side']): Solved<CapturedPoint> | null =>
     first === null || second === null
       ? null
       : construct(points, { method, fromIds, lengthsM: [first, second], side: chosen }, capturedAt);
-  const cornerOn = (chosen: Construction['side']): Corner | null => solveFor(chosen)?.value ?? null;
+  const cornerOn = (chosen: Construction['side']): CapturedPoint | null => solveFor(chosen)?.value ?? null;
   const problem = solveFor('right')?.problem;
   const corner = side && cornerOn(side);
   const submit = useAction(async () => {

@@ -10,8 +10,9 @@ function withFacing({ source, spreadDeg, warnings }: Measured, facing: Bearing, 
   return { facing: recordedFacing(facing, stance), source, spreadDeg, warnings };
 }
 
-/** A direction that is typed over is no longer the sensor's, and neither are its spread and warnings. */
-export function retyped(reading: Measured, typed: Bearing): Measured {
+/** A direction that is typed over is no longer the sensor's, and neither are its spread and warnings. Its declination stays. */
+export function retyped(reading: Measured, entered: Bearing): Measured {
+  const typed = { ...entered, declinationDeg: reading.facing.declinationDeg ?? entered.declinationDeg };
   const isSameDirection = inNorth(reading.facing, typed.north)?.degrees === typed.degrees;
   if (isSameDirection) return withFacing(reading, typed, reading.facing.stance);
   return { facing: recordedFacing(typed, 'lookingOut'), source: 'typed', spreadDeg: null, warnings: [] };

@@ -44,6 +44,10 @@ describe('a correction', () => {
     expect(withDeclination(typed, 7).facing).toMatchObject({ north: 'true', degrees: 93, magneticDeg: 86 });
   });
 
+  test('of the direction keeps the declination of the day that it was read', () => {
+    expect(retyped(sensed, magnetic(50, 3)).facing).toMatchObject({ declinationDeg: -7, trueDeg: 43 });
+  });
+
   test('of the stance keeps the heading', () => {
     expect(withStance(sensed, 'lookingAt').facing).toMatchObject({ headingDeg: 93, degrees: 273 });
   });

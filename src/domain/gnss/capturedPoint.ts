@@ -1,14 +1,14 @@
 import type { NtripProfile } from '@/src/contract/rtk';
-import type { SurveyPoint } from '@/src/contract/survey';
+import type { CorrectionSource, SurveyPoint } from '@/src/contract/survey';
 import { mean, type CapturePass } from './captureCheck';
 import { elapsedMs } from './epoch';
 import type { Solution } from './solution';
 
+/** A point as it was observed, before a measurement names and places it. */
 export type CapturedPoint = Omit<SurveyPoint, 'id' | 'name' | 'e' | 'n' | 'u'>;
-export type CorrectionSource = CapturedPoint['corrections'];
 
 /** What a point keeps of its caster. The login is no part of it. */
-export function sourceOf(profile: NtripProfile | null): CorrectionSource {
+export function sourceOf(profile: NtripProfile | null): CorrectionSource | null {
   if (!profile) return null;
   const { host, port, mountpoint, frame } = profile;
   return { host, port, mountpoint, frame };

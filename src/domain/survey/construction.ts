@@ -2,6 +2,7 @@ import type { Position } from '@/src/contract/common';
 import type { Construction, SurveyPoint } from '@/src/contract/survey';
 import { horizontalDistance, trueAzimuth } from '../geodesy/lines';
 import type { Offsets } from '../geodesy/plane';
+import type { CapturedPoint } from '../gnss/capturedPoint';
 import { SHORTEST_BASE_M } from './limits';
 import { positionAt } from './stakeout';
 
@@ -10,7 +11,6 @@ const TAPE_ERROR_M = 0.005;
 const FLATTEST_SINE = 0.1;
 
 export type ConstructionProblem = 'base_missing' | 'base_too_short' | 'tapes_apart' | 'tapes_in_line';
-export type Corner = Omit<SurveyPoint, 'id' | 'name' | 'e' | 'n' | 'u'>;
 export type Solved<Value> =
   { value: Value; problem?: undefined } | { value?: undefined; problem: ConstructionProblem };
 
@@ -40,7 +40,7 @@ export function construct(
   points: readonly SurveyPoint[],
   construction: Construction,
   capturedAt: string,
-): Solved<Corner> {
+): Solved<CapturedPoint> {
   const [from, to] = construction.fromIds.map((id) => points.find((point) => point.id === id));
   if (!from || !to) return { problem: 'base_missing' };
   const baseM = horizontalDistance(from, to);
@@ -50,7 +50,7 @@ export function construct(
 
   const { alongM, rightM, weakness } = layout.value;
   const base = { origin: from, azimuthDeg: trueAzimuth(from, to) };
-  const corner: Corner = {
+  const corner: CapturedPoint = {
     ...positionAt(base, { alongM, rightM: construction.side === 'right' ? rightM : -rightM }),
     h: heightBeside(from, to, alongM / baseM),
     fix: from.fix,

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { aPoint } from '@/test/support/survey';
-import { deviationOf, divisionsInDoubt, facingFrom } from './facing';
+import { deviationOf, divisionsInDoubt, surveyedFacing } from './facing';
 
 const [west, east] = [aPoint([0, 0]), aPoint([8, 6])];
 
@@ -10,7 +10,7 @@ test.each([
   ['behind', 233.13],
   ['left', 323.13],
 ])('the facing %s of two points is %f° true', (side, degrees) => {
-  expect(facingFrom(west, east, side, -4.6)).toMatchObject({
+  expect(surveyedFacing(west, east, side, -4.6)).toMatchObject({
     degrees: expect.closeTo(degrees),
     north: 'true',
     declinationDeg: -4.6,
@@ -19,7 +19,7 @@ test.each([
 });
 
 test('1 cm over 10 m is uncertain by about 0.08°', () => {
-  expect(facingFrom(west, east, 'left', null).uncertaintyDeg).toBeCloseTo(0.081, 3);
+  expect(surveyedFacing(west, east, 'left', null).uncertaintyDeg).toBeCloseTo(0.081, 3);
 });
 
 test('a division is in doubt only when the uncertainty crosses its edge', () => {

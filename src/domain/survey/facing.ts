@@ -13,7 +13,7 @@ export type Side = keyof typeof sideTurns;
 
 export type SurveyedFacing = Facing & { uncertaintyDeg: number };
 
-export function facingFrom(
+export function surveyedFacing(
   from: SurveyPoint,
   to: SurveyPoint,
   side: Side,

@@ -1,6 +1,7 @@
 import type { Measurement, SurveyPoint } from '@/src/contract/survey';
 import { CodedError } from '../errors';
-import { reconstruct, type Corner } from './construction';
+import type { CapturedPoint } from '../gnss/capturedPoint';
+import { reconstruct } from './construction';
 import { CHECKS_PER_RECORD, POINTS_PER_RECORD } from './limits';
 
 /** A change to a draft or a record. Whoever stores it works the results out afterwards. */
@@ -23,11 +24,11 @@ export function nextName(prefix: string, taken: readonly { name: string }[]): st
 }
 
 /** Its E/N/U stay 0 until it is placed against an origin. */
-export function newPoint(observed: Corner, id: string, name: string): SurveyPoint {
+export function newPoint(observed: CapturedPoint, id: string, name: string): SurveyPoint {
   return { ...observed, id, name, e: 0, n: 0, u: 0 };
 }
 
-export function addPoint(observed: Corner, id: string, leaveOutIds: readonly string[] = []): Revision {
+export function addPoint(observed: CapturedPoint, id: string, leaveOutIds: readonly string[] = []): Revision {
   return ({ type, points }) => {
     if (points.length >= POINTS_PER_RECORD)
       throw new CodedError('survey.too_many_points', { limit: POINTS_PER_RECORD });
@@ -40,7 +41,7 @@ export function addPoint(observed: Corner, id: string, leaveOutIds: readonly str
   };
 }
 
-export function addCheck(observed: Corner, id: string, original: SurveyPoint): Revision {
+export function addCheck(observed: CapturedPoint, id: string, original: SurveyPoint): Revision {
   return ({ checks }) => {
     if (checks.length >= CHECKS_PER_RECORD)
       throw new CodedError('survey.too_many_checks', { limit: CHECKS_PER_RECORD });

@@ -22,10 +22,12 @@ export function useWhereabouts(buildingId: string | undefined): () => Place | nu
   const site = placeOfProject(rows, rows.get('building', buildingId)?.projectId);
   const found = useRef<Partial<Record<KnownPlace['source'], Place | null>>>({});
 
+  const here = (): Place | null => found.current.receiver ?? found.current.phone ?? null;
+
   function note(source: KnownPlace['source'], position: Place | null): void {
     const place = position && { lat: position.lat, lon: position.lon };
     found.current[source] = place;
-    if (!place || (source !== 'receiver' && found.current.receiver)) return;
+    if (!place || place !== (here() ?? place)) return;
     const latest = { ...place, source, chosen: false, at: new Date().toISOString() };
     if (supersedes(latest, saved.get(knownPlaceSlot))) saved.set(knownPlaceSlot, latest).catch(toast.error);
   }
@@ -42,5 +44,5 @@ export function useWhereabouts(buildingId: string | undefined): () => Place | nu
     return () => clearInterval(timer);
   }, [compass, isFocused]);
 
-  return () => found.current.receiver ?? found.current.phone ?? null;
+  return here;
 }

@@ -1,7 +1,8 @@
 import { useAtomValue } from 'jotai';
 import { useCallback, useEffect, useEffectEvent, useMemo, useSyncExternalStore } from 'react';
 import type { Place } from '@/src/contract/common';
-import { sourceOf, type CorrectionSource } from '@/src/domain/gnss/capturedPoint';
+import type { CorrectionSource } from '@/src/contract/survey';
+import { sourceOf } from '@/src/domain/gnss/capturedPoint';
 import type { Solution } from '@/src/domain/gnss/solution';
 import type { RtkStatus } from '@/src/services/rtk/live';
 import { useAccount } from '../useServices';
@@ -64,7 +65,7 @@ export function useOnPosition(listener: (position: LivePosition | null) => void)
 }
 
 /** The caster that a point captured now would name: null for the receiver's own link, undefined with no receiver. */
-export function useCorrectionSource(): CorrectionSource | undefined {
+export function useCorrectionSource(): CorrectionSource | null | undefined {
   const { live } = useAccount().rtk;
   const hasReceiver = useAtomValue(live.device) !== null;
   const profile = useAtomValue(live.profile);

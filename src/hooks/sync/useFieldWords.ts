@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Bearing, Place } from '@/src/contract/common';
 import type { Fields } from '@/src/contract/rows';
 import type { Axis, SurveyPoint } from '@/src/contract/survey';
+import { formatPlace } from '@/src/domain/compass/places';
 import { resultsOf } from '@/src/domain/survey/results';
 import { formatArea, formatMetres } from '@/src/domain/survey/units';
 import type { RowState } from '@/src/domain/sync/edits';
@@ -47,9 +48,7 @@ export function useFieldWords(): FieldWords {
     if (typeof value === 'boolean') return t(value ? 'value.yes' : 'value.no');
     if (typeof value !== 'object') return String(value);
     if ('degrees' in value && 'north' in value) return summary(value as Bearing).replace(' · ', '\n');
-    if (!('lat' in value)) return listOf(Object.values(value).map(textOf));
-    const { lat, lon } = value as Place;
-    return `${formatNumber(lat, 6)}°, ${formatNumber(lon, 6)}°`;
+    return 'lat' in value ? formatPlace(value as Place, 6) : listOf(Object.values(value).map(textOf));
   }
 
   return {
