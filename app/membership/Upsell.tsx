@@ -1,14 +1,10 @@
 import { useAtom } from 'jotai';
 import { useEffect, type ReactNode } from 'react';
-import { Platform } from 'react-native';
 import { UpsellSheet } from '@/src/components/membership/UpsellSheet';
 import { tierFor } from '@/src/domain/membership/tiers';
 import { upsellAtom, useGate } from '@/src/hooks/membership/useGate';
 import { useAccount } from '@/src/hooks/useServices';
 import { useOpenRoute } from '../navigation/useAppNavigation';
-
-/** iOS cannot dismiss a sheet underneath until this one has faded. */
-const CLOSING_MS = Platform.OS === 'ios' ? 550 : 0;
 
 export function Upsell(): ReactNode {
   const [feature, setFeature] = useAtom(upsellAtom);
@@ -27,7 +23,7 @@ export function Upsell(): ReactNode {
 
   const showPlans = (): void => {
     setFeature(null);
-    setTimeout(() => open('Membership', { tier: tierFor[feature] }), CLOSING_MS);
+    open('Membership', { tier: tierFor[feature] });
   };
 
   return <UpsellSheet feature={feature} onPlans={showPlans} onClose={() => setFeature(null)} />;

@@ -10,7 +10,6 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ConfirmDialog } from '@/src/components/ui/ConfirmDialog';
-import { OverlaysContext, TopLayer } from '@/src/components/ui/TopLayer';
 import { AccountContext, useServices } from '@/src/hooks/useServices';
 import { useIsWide, useTheme } from '@/src/hooks/useTheme';
 import { SignInScreen } from '../auth/SignInScreen';
@@ -23,14 +22,6 @@ import { screenBoundary } from './ScreenBoundary';
 import { AppTabButtons, Tabs } from './Tabs';
 
 const Stack = createStackNavigator<RootParams>();
-
-const signedOutOverlays = <ConfirmDialog />;
-const signedInOverlays = (
-  <>
-    {features.map(({ Overlay }, at) => Overlay && <Overlay key={at} />)}
-    {signedOutOverlays}
-  </>
-);
 
 function RootStack({ signedIn }: { signedIn: boolean }): ReactNode {
   return (
@@ -77,31 +68,30 @@ export function Navigation({ children }: { children?: ReactNode }): ReactNode {
   return (
     <FeaturesContext value={features}>
       <AccountContext value={account}>
-        <OverlaysContext value={account ? signedInOverlays : signedOutOverlays}>
-          <NavigationContainer
-            ref={container}
-            theme={theme}
-            linking={linking}
-            documentTitle={{ formatter: () => t('app_name') }}
-            onReady={followTab}
-            onStateChange={followTab}
-          >
-            <View className="flex-1 flex-row">
-              {wide && account && (
-                <AppTabButtons
-                  layout="rail"
-                  current={tab}
-                  onChoose={(screen) => container.navigate('Tabs', { screen }, { pop: true })}
-                />
-              )}
-              <View role="main" className="flex-1">
-                <RootStack signedIn={account !== null} />
-              </View>
+        <NavigationContainer
+          ref={container}
+          theme={theme}
+          linking={linking}
+          documentTitle={{ formatter: () => t('app_name') }}
+          onReady={followTab}
+          onStateChange={followTab}
+        >
+          <View className="flex-1 flex-row">
+            {wide && account && (
+              <AppTabButtons
+                layout="rail"
+                current={tab}
+                onChoose={(screen) => container.navigate('Tabs', { screen }, { pop: true })}
+              />
+            )}
+            <View role="main" className="flex-1">
+              <RootStack signedIn={account !== null} />
             </View>
-            {children}
-            <TopLayer root />
-          </NavigationContainer>
-        </OverlaysContext>
+          </View>
+          {children}
+          {account && features.map(({ Overlay }, at) => Overlay && <Overlay key={at} />)}
+          <ConfirmDialog />
+        </NavigationContainer>
       </AccountContext>
     </FeaturesContext>
   );

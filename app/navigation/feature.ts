@@ -59,7 +59,7 @@ export interface AppFeature<Params = object> {
   homePart?: { order: number; Part: ComponentType };
   /** `Figure` tiles for the top of the back office. */
   StaffFigures?: ComponentType;
-  /** Drawn above everything while someone is signed in. It mounts anew when a sheet opens, so its state is in atoms. */
+  /** Drawn above everything while someone is signed in. */
   Overlay?: ComponentType;
 }
 

@@ -2,15 +2,15 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Platform, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ImageRef } from '@/src/contract/images';
 import type { Size } from '@/src/domain/images/sizes';
 import { IconButton } from '../ui/Button';
+import { Layer } from '../ui/Layer';
 import { Text } from '../ui/Text';
 import { Toasts } from '../ui/Toasts';
-import { TopLayer } from '../ui/TopLayer';
 import { Slides } from './Slides';
 import { ViewerFooter, type ViewerAction } from './ViewerFooter';
 
@@ -35,7 +35,7 @@ export interface ImageViewerProps {
   onClose(): void;
   caption?: string;
   actions?: ViewerAction[];
-  /** Sheets that the actions open. iOS presents a second modal only from inside the first. */
+  /** Sheets that the actions open. */
   children?: ReactNode;
 }
 
@@ -69,14 +69,7 @@ export function ImageViewer({
   const position = t('position', { number: index + 1, total: images.length });
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={position}
-      onRequestClose={onClose}
-    >
+    <Layer label={position} onDismiss={onClose}>
       <StatusBar style="light" />
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: 'black' }}>
         <View
@@ -142,9 +135,8 @@ export function ImageViewer({
           <ViewerFooter image={image} caption={caption} actions={actions} />
         </View>
       </GestureHandlerRootView>
-      <TopLayer />
       <Toasts />
       {children}
-    </Modal>
+    </Layer>
   );
 }

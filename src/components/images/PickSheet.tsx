@@ -30,7 +30,7 @@ export function PickSheet({ title, use, limit, onPicked, onClose, children }: Pi
   }
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet opensPicker title={title} onClose={onClose}>
       {busy ? (
         <Loading />
       ) : (

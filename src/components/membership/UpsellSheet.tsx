@@ -27,7 +27,7 @@ export function UpsellSheet({ feature, onPlans, onClose }: UpsellSheetProps): Re
   );
 
   return (
-    <Sheet overlay title={t('gate.title', { tier })} onClose={onClose} footer={footer}>
+    <Sheet title={t('gate.title', { tier })} onClose={onClose} footer={footer}>
       <View className="flex-row items-center gap-4 pb-1">
         <IconDisc name={featureIcons[feature]} size={64} />
         <View className="flex-1 gap-0.5">

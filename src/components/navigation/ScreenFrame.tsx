@@ -41,11 +41,16 @@ export function ScreenFrame({
   aboveTabBar,
 }: ScreenFrameProps): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
+  const homeBar = aboveTabBar ? 0 : bottom;
   return (
-    <KeyboardAvoidingView behavior="padding" className="flex-1 items-center bg-background">
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-homeBar}
+      className="flex-1 items-center bg-background"
+    >
       <View
         className={`w-full flex-1 ${fullWidth ? '' : 'max-w-[760px]'}`}
-        style={{ paddingTop: top, paddingBottom: aboveTabBar ? 0 : bottom }}
+        style={{ paddingTop: top, paddingBottom: homeBar }}
       >
         {header}
         {fixed ? <View className="flex-1">{children}</View> : <ScrollBody>{children}</ScrollBody>}

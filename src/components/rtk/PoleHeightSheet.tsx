@@ -25,7 +25,7 @@ export function PoleHeightSheet({ device, onSave, onClose }: PoleHeightSheetProp
   const save = useAction(async () => heightM !== null && onSave(heightM));
 
   return (
-    <FormSheet overlay title={t('pole.title')} submit={save} incomplete={heightM === null} onClose={onClose}>
+    <FormSheet title={t('pole.title')} submit={save} incomplete={heightM === null} onClose={onClose}>
       {!reportsTip && (
         <>
           <NumberField

@@ -1,9 +1,10 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { questionAtom } from '@/src/hooks/useConfirm';
 import { Button } from './Button';
+import { Layer } from './Layer';
 import { Wrap } from './Section';
 import { Text } from './Text';
 
@@ -14,13 +15,7 @@ export function ConfirmDialog(): ReactNode {
   const { title, message, confirmLabel, cancelLabel, destructive, answer } = question;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => answer(false)}
-    >
+    <Layer sudden label={title} onDismiss={() => answer(false)}>
       <View className="flex-1 items-center justify-center bg-black/50 p-4">
         <View className="max-h-[90%] w-full max-w-[384px] rounded-xl bg-background">
           <ScrollView contentContainerClassName="gap-3 p-6">
@@ -45,6 +40,6 @@ export function ConfirmDialog(): ReactNode {
           </ScrollView>
         </View>
       </View>
-    </Modal>
+    </Layer>
   );
 }
