@@ -77,15 +77,16 @@ function anglesOf([x, y, z]) {
   };
 }
 
-function onPhone(OS, hasGyroscope) {
+function onPhone(OS, hasGyroscope, orientation = 0, hardwareAxes = (screenAxes) => screenAxes) {
   phone.Platform.OS = OS;
   phone.DeviceMotion.available = hasGyroscope;
   return {
     sensors: phoneSensors,
     hold(held) {
-      const pose = poseOf(held);
+      const pose = hardwareAxes(poseOf(held));
       phone.Accelerometer.emit(scaled(felt(pose, UP), OS === 'android' ? 1 : -1));
       phone.DeviceMotion.emit({
+        orientation,
         acceleration: SHAKE,
         accelerationIncludingGravity: plus(SHAKE, scaled(felt(pose, UP), -G)),
       });
@@ -109,6 +110,10 @@ const platforms = {
   'iOS without a gyroscope': () => onPhone('ios', false),
   Android: () => onPhone('android', true),
   'Android without a gyroscope': () => onPhone('android', false),
+  'iOS held sideways': () => onPhone('ios', true, 90),
+  // The hardware's top edge is then at the screen's left.
+  'Android with its screen turned': () =>
+    onPhone('android', true, 90, ([right, top, out]) => [top, scaled(right, -1), out]),
   Chromium: () => inBrowser('deviceorientationabsolute', () => ({ absolute: true })),
   Safari: () =>
     inBrowser('deviceorientation', ({ heading }) => ({
