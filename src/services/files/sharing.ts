@@ -19,7 +19,8 @@ export const SHARED_FOLDER = 'shared';
 const NAME_CHARACTERS = 60;
 
 export function fileNameOf({ title, extension }: Pick<OutgoingFile, 'title' | 'extension'>): string {
-  const safe = title.replace(/[\u0000-\u001f\u007f<>:"/\\|?*#%\s]+/g, ' ').replace(/^[ .]+/, '');
+  // Android reads the path as a URI, in which square brackets and a caret are refused.
+  const safe = title.replace(/[\u0000-\u001f\u007f<>:"/\\|?*#%[\]^\s]+/g, ' ').replace(/^[ .]+/, '');
   const stem = Array.from(safe)
     .slice(0, NAME_CHARACTERS)
     .join('')
