@@ -5,6 +5,9 @@ export type Scheme = 'light' | 'dark';
 export type Palette = (typeof palettes)[Preset][Scheme];
 export type ColourRole = keyof Palette;
 
+/** Screens are laid out for text of up to twice its size. */
+export const LARGEST_TEXT_SCALE = 2;
+
 export const presets = Object.keys(palettes) as Preset[];
 
 export function paletteOf(preset: Preset, scheme: Scheme): Palette {

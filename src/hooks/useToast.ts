@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import Toast, { type ToastShowParams } from 'react-native-toast-message';
 import { useErrorText } from './useWords';
 
@@ -11,7 +12,11 @@ export interface Toaster {
 const SHEET_CLOSED_MS = 80;
 
 function show(toast: ToastShowParams): void {
-  setTimeout(() => Toast.show(toast), SHEET_CLOSED_MS);
+  setTimeout(() => {
+    Toast.show(toast);
+    // A phone's screen reader does not speak a live region that has only just appeared.
+    AccessibilityInfo.announceForAccessibility([toast.text1, toast.text2].filter(Boolean).join('\n'));
+  }, SHEET_CLOSED_MS);
 }
 
 export function useToast(): Toaster {

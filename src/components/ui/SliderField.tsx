@@ -27,7 +27,8 @@ export function SliderField({
   return (
     <Field label={`${label} · ${valueText}`}>
       <Slider
-        aria-label={label}
+        // The phone's slider ignores `aria-label`.
+        accessibilityLabel={label}
         aria-valuenow={value}
         aria-valuemin={min}
         aria-valuemax={max}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { LARGEST_TEXT_SCALE } from '@/constants/themes';
 
 const variants = {
   hero: ['text-5xl leading-tight', 'bold'],
@@ -52,6 +53,7 @@ export function Text({
   const [size, usualWeight] = variants[variant];
   return (
     <NativeText
+      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
       {...props}
       className={`${size} ${weights[weight ?? usualWeight]} ${inks[ink]} ${className}`}
       style={numeric ? [{ fontVariant: ['tabular-nums'] }, style] : style}

@@ -40,7 +40,7 @@ export function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
-          className={`min-w-0 flex-1 px-3 py-2 text-[1rem] text-text web:outline-none ${input.multiline ? 'min-h-28' : 'min-h-11'}`}
+          className={`min-w-0 flex-1 px-3 py-2 text-field text-text web:outline-none ${input.multiline ? 'min-h-28' : 'min-h-11'}`}
         />
         {!!unit && (
           <Text ink="secondary" className="pr-3">

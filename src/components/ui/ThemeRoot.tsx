@@ -1,16 +1,30 @@
 import { StatusBar } from 'expo-status-bar';
-import { vars } from 'nativewind';
+import { rem, vars } from 'nativewind';
 import { useLayoutEffect, useMemo, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
-import { variablesOf } from '@/constants/themes';
+import { Appearance, Platform, useWindowDimensions, View } from 'react-native';
+import { LARGEST_TEXT_SCALE, variablesOf } from '@/constants/themes';
+import { useSetting } from '@/src/hooks/useSaved';
 import { ThemeContext, useChosenTheme } from '@/src/hooks/useTheme';
 import { useLanguage } from '@/src/hooks/useWords';
+import { schemeSetting } from '@/src/services/settings';
+
+/** Makes a rem follow the phone's text size, and its keyboard, pickers and bars follow a chosen light or dark. */
+function usePhoneLook(): void {
+  const { fontScale } = useWindowDimensions();
+  const [scheme] = useSetting(schemeSetting);
+  useLayoutEffect(() => {
+    if (Platform.OS === 'web') return;
+    rem.set(16 * Math.min(fontScale, LARGEST_TEXT_SCALE));
+    Appearance.setColorScheme(scheme ?? 'unspecified');
+  }, [fontScale, scheme]);
+}
 
 /** Publishes the chosen palette as the variables behind every colour class. */
 export function ThemeRoot({ children }: { children: ReactNode }): ReactNode {
   const theme = useChosenTheme();
   const language = useLanguage();
   const variables = useMemo(() => variablesOf(theme.colours), [theme]);
+  usePhoneLook();
 
   useLayoutEffect(() => {
     if (Platform.OS !== 'web') return;

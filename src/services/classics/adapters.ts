@@ -16,7 +16,8 @@ export const classicsAdapters: ClassicsAdapters = {
     speak({ text, voice, ...options }) {
       // Android takes all of "zh-CN" for the name of a language, and then falls back to the device's own.
       const language = Platform.OS === 'android' ? 'zh' : voice.language;
-      speak(text, { ...options, language, voice: voice.identifier });
+      // The app's own audio session obeys the iPhone's mute switch.
+      speak(text, { ...options, language, voice: voice.identifier, useApplicationAudioSession: false });
     },
   },
 };
