@@ -18,6 +18,26 @@ const zones = [
   { target: './dev', from: './test' },
 ];
 
+const message = 'Node and browsers have this, but Hermes on a phone may not.';
+const beyondHermes = {
+  globals: ['Buffer', 'crypto', 'FinalizationRegistry', 'Iterator', 'WebAssembly', 'Worker'],
+  properties: [
+    'toSorted',
+    'toWellFormed',
+    'isWellFormed',
+    'throwIfAborted',
+    'Array.fromAsync',
+    'Object.groupBy',
+    'Map.groupBy',
+    'Promise.try',
+    'Promise.withResolvers',
+    'RegExp.escape',
+    ...['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
+      (name) => `Intl.${name}`,
+    ),
+  ].map((path) => path.split('.').reverse()),
+};
+
 module.exports = defineConfig([
   { ignores: ['dist/', '.cache/', '**/.expo/', 'test-results/', 'android/', 'ios/'] },
   expo,
@@ -33,7 +53,7 @@ module.exports = defineConfig([
     },
     settings: { 'import/ignore': ['node_modules'] },
   },
-  { files: ['**/*.js'], languageOptions: { globals: globals.node } },
+  { files: ['**/*.{js,mts}'], languageOptions: { globals: globals.node } },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: tests,
@@ -67,6 +87,31 @@ module.exports = defineConfig([
             },
           ],
         },
+      ],
+    },
+  },
+  {
+    files: ['{app,src}/**/*.{ts,tsx}'],
+    ignores: [...tests, '**/*.web.*'],
+    rules: {
+      'no-restricted-globals': ['error', ...beyondHermes.globals.map((name) => ({ name, message }))],
+      'no-restricted-properties': [
+        'error',
+        ...beyondHermes.properties.map(([property, object]) => ({
+          ...(object && { object }),
+          property,
+          message,
+        })),
+      ],
+    },
+  },
+  {
+    files: ['**/*.tsx'],
+    ignores: [...tests, 'src/components/ui/Layer.tsx'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: 'react-native', importNames: ['Modal'], message: 'Use Layer, which iOS can stack.' },
       ],
     },
   },
