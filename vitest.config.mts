@@ -11,10 +11,11 @@ export default defineConfig({
         test: {
           name: 'unit',
           include: ['{assets,constants,src,server,dev,test}/**/*.test.ts'],
-          exclude: ['test/reference/**', '**/node_modules/**'],
+          exclude: ['test/{reference,release}/**', '**/node_modules/**'],
         },
       },
       { extends: true, test: { name: 'reference', include: ['test/reference/*.test.ts'] } },
+      { extends: true, test: { name: 'release', include: ['test/release/*.test.ts'] } },
     ],
   },
 });
