@@ -3,9 +3,9 @@ import { Provider, useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Failure } from '@/src/components/navigation/Failure';
+import { GestureRoot } from '@/src/components/ui/GestureRoot';
 import { Loading } from '@/src/components/ui/Progress';
 import { ThemeRoot } from '@/src/components/ui/ThemeRoot';
 import { Toasts } from '@/src/components/ui/Toasts';
@@ -29,7 +29,7 @@ export function createApp(services: Services, above?: ReactNode): () => ReactNod
       <ServicesContext value={services}>
         <Provider store={services.state}>
           <I18nextProvider i18n={services.translator}>
-            <GestureHandlerRootView style={{ flex: 1 }}>
+            <GestureRoot style={{ flex: 1 }}>
               <SafeAreaProvider>
                 <ThemeRoot>
                   <ErrorBoundary
@@ -44,7 +44,7 @@ export function createApp(services: Services, above?: ReactNode): () => ReactNod
                   <Toasts />
                 </ThemeRoot>
               </SafeAreaProvider>
-            </GestureHandlerRootView>
+            </GestureRoot>
           </I18nextProvider>
         </Provider>
       </ServicesContext>

@@ -1,5 +1,6 @@
 import { phrase } from '@/src/services/language/translator';
 import { lazyFrom, type AppFeature } from '../navigation/feature';
+import { part } from '../navigation/parts';
 
 export type AccountParams = {
   Profile: undefined;
@@ -11,7 +12,6 @@ export type AccountParams = {
   Licences: undefined;
 };
 
-const part = lazyFrom(() => import('./screens'));
 const licencesPart = lazyFrom(() => import('./LicencesScreen'));
 
 export const account: AppFeature<AccountParams> = {

@@ -1,5 +1,6 @@
 import { phrase } from '@/src/services/language/translator';
-import { lazyFrom, type AppFeature } from '../navigation/feature';
+import type { AppFeature } from '../navigation/feature';
+import { part, staffPart } from '../navigation/parts';
 
 export interface ReaderParams {
   id: string;
@@ -22,8 +23,6 @@ export type ClassicsParams = {
   StaffBooks: undefined;
 };
 
-const part = lazyFrom(() => import('./screens'));
-const staffPart = lazyFrom(() => import('./StaffBooksScreen'));
 const entry = { icon: 'book', label: phrase('classics', 'title'), route: 'Classics' } as const;
 
 export const classics: AppFeature<ClassicsParams> = {

@@ -1,5 +1,6 @@
 import { phrase } from '@/src/services/language/translator';
-import { lazyFrom, type AppFeature } from '../navigation/feature';
+import type { AppFeature } from '../navigation/feature';
+import { part, staffPart } from '../navigation/parts';
 
 export type CommunityParams = {
   Post: { id: string };
@@ -8,8 +9,6 @@ export type CommunityParams = {
   StaffReview: undefined;
 };
 
-const part = lazyFrom(() => import('./screens'));
-const staffPart = lazyFrom(() => import('./staff/screens'));
 const label = phrase('community', 'title');
 
 export const community: AppFeature<CommunityParams> = {

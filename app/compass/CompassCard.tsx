@@ -3,32 +3,29 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MountainName } from '@/src/components/bearings/MountainName';
 import { Live } from '@/src/components/compass/Live';
-import { LiveDial } from '@/src/components/compass/LiveDial';
+import { SmallDial } from '@/src/components/compass/SmallDial';
 import { MAIN_CARD_PICTURE, MainCard } from '@/src/components/home/MainCard';
 import { formatDegrees } from '@/src/domain/bearings/angles';
 import { mountainAt } from '@/src/domain/bearings/mountains';
-import type { DialDesign } from '@/src/domain/compass/dial';
-import { useLiveFacing } from '@/src/hooks/compass/useLiveFacing';
+import { useShownFacing } from '@/src/hooks/compass/useShownFacing';
 import { useSetting } from '@/src/hooks/useSaved';
 import { useAccount } from '@/src/hooks/useServices';
 import { northSetting } from '@/src/services/settings';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 
-const smallDial: DialDesign = { rings: ['trigrams', 'earth'], clear: false };
-
 export function CompassCard(): ReactNode {
   const { t } = useTranslation('compass');
   const navigation = useAppNavigation();
   const [north] = useSetting(northSetting);
-  const live = useLiveFacing({ sight: 'edge', north, stance: 'lookingOut' });
+  const shown = useShownFacing({ north, stance: 'lookingOut' });
   const isLive = useAtomValue(useAccount().compass.statusAtom) === 'live';
 
   return (
     <MainCard
       title={t('title')}
-      picture={<LiveDial live={live} design={smallDial} size={MAIN_CARD_PICTURE} />}
+      picture={<SmallDial shown={shown} size={MAIN_CARD_PICTURE} />}
       value={
-        <Live of={live.facingAtom}>
+        <Live of={shown.facingAtom}>
           {(facing) =>
             facing ? (
               <>
@@ -40,7 +37,7 @@ export function CompassCard(): ReactNode {
           }
         </Live>
       }
-      detail={t(isLive ? `card.${live.north}` : 'card.idle')}
+      detail={t(isLive ? `card.${shown.north}` : 'card.idle')}
       onPress={() => navigation.navigate('Compass')}
     />
   );

@@ -1,5 +1,6 @@
 import { phrase } from '@/src/services/language/translator';
-import { lazyFrom, type AppFeature } from '../navigation/feature';
+import type { AppFeature } from '../navigation/feature';
+import { part } from '../navigation/parts';
 import { CompassCard } from './CompassCard';
 
 export type CompassParams = {
@@ -8,8 +9,6 @@ export type CompassParams = {
   Declination: undefined;
   Reading: { id: string };
 };
-
-const part = lazyFrom(() => import('./screens'));
 
 export const compass: AppFeature<CompassParams> = {
   screens: {

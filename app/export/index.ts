@@ -1,5 +1,6 @@
 import { phrase } from '@/src/services/language/translator';
-import { lazyFrom, type AppFeature } from '../navigation/feature';
+import type { AppFeature } from '../navigation/feature';
+import { part } from '../navigation/parts';
 
 export type ExportParams = {
   Export: { projectId?: string; buildingId?: string } | undefined;
@@ -9,7 +10,7 @@ const entry = { order: 90, icon: 'share', label: phrase('export', 'title'), rout
 
 export const exporting: AppFeature<ExportParams> = {
   screens: {
-    Export: { path: 'export', component: lazyFrom(() => import('./ExportScreen'))('ExportScreen') },
+    Export: { path: 'export', component: part('ExportScreen') },
   },
   entries: [
     { ...entry, place: 'project' },

@@ -1,12 +1,11 @@
 import { phrase } from '@/src/services/language/translator';
-import { lazyFrom, type AppFeature } from '../navigation/feature';
+import type { AppFeature } from '../navigation/feature';
+import { part } from '../navigation/parts';
 
 export type FloorplanParams = {
   FloorPlan: { buildingId?: string } | undefined;
   Overlay: { id: string };
 };
-
-const part = lazyFrom(() => import('./screens'));
 
 export const floorplan: AppFeature<FloorplanParams> = {
   screens: {

@@ -1,5 +1,6 @@
 import { phrase } from '@/src/services/language/translator';
-import { lazyFrom, type AppFeature } from '../navigation/feature';
+import type { AppFeature } from '../navigation/feature';
+import { part } from '../navigation/parts';
 
 export type MapParams = {
   Map: { projectId?: string; buildingId?: string } | undefined;
@@ -8,7 +9,7 @@ export type MapParams = {
 const entry = { order: 50, icon: 'map', label: phrase('map', 'title'), route: 'Map' } as const;
 
 export const map: AppFeature<MapParams> = {
-  screens: { Map: { path: 'map', component: lazyFrom(() => import('./MapScreen'))('MapScreen') } },
+  screens: { Map: { path: 'map', component: part('MapScreen') } },
   entries: [
     { ...entry, place: 'home' },
     { ...entry, place: 'project' },

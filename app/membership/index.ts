@@ -1,5 +1,6 @@
 import { phrase } from '@/src/services/language/translator';
-import { lazyFrom, type AppFeature } from '../navigation/feature';
+import type { AppFeature } from '../navigation/feature';
+import { part, staffPart } from '../navigation/parts';
 import { TierBadge } from './TierBadge';
 import { Upsell } from './Upsell';
 
@@ -8,9 +9,6 @@ export type MembershipParams = {
   Membership: { tier?: string } | undefined;
   StaffPlans: undefined;
 };
-
-const part = lazyFrom(() => import('./screens'));
-const staffPart = lazyFrom(() => import('./staff/screens'));
 
 export const membership: AppFeature<MembershipParams> = {
   screens: {

@@ -1,5 +1,6 @@
 import { phrase } from '@/src/services/language/translator';
-import { lazyFrom, type AppFeature } from '../navigation/feature';
+import type { AppFeature } from '../navigation/feature';
+import { part } from '../navigation/parts';
 import { Continue } from './Continue';
 
 export type ProjectsParams = {
@@ -7,8 +8,6 @@ export type ProjectsParams = {
   Building: { buildingId: string };
   RecentlyDeleted: undefined;
 };
-
-const part = lazyFrom(() => import('./screens'));
 
 export const projects: AppFeature<ProjectsParams> = {
   screens: {

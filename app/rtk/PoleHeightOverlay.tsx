@@ -2,9 +2,9 @@ import { useAtom, useAtomValue } from 'jotai';
 import { Suspense, type ReactNode } from 'react';
 import { poleQuestionAtom } from '@/src/hooks/rtk/usePoleHeight';
 import { useAccount } from '@/src/hooks/useServices';
-import { lazyFrom } from '../navigation/feature';
+import { part } from '../navigation/parts';
 
-const PoleHeightSheet = lazyFrom(() => import('./screens'))('PoleHeightSheet');
+const PoleHeightSheet = part('PoleHeightSheet');
 
 export function PoleHeightOverlay(): ReactNode {
   const { live, devices } = useAccount().rtk;

@@ -1,12 +1,11 @@
-import { lazyFrom, type AppFeature } from '../navigation/feature';
+import type { AppFeature } from '../navigation/feature';
+import { part } from '../navigation/parts';
 import { HomeCard } from './HomeCard';
 import { PoleHeightOverlay } from './PoleHeightOverlay';
 
 export type RtkParams = {
   RtkConnect: undefined;
 };
-
-const part = lazyFrom(() => import('./screens'));
 
 export const rtk: AppFeature<RtkParams> = {
   screens: { RtkConnect: { path: 'rtk', component: part('RtkConnectScreen') } },

@@ -1,5 +1,6 @@
 import { phrase } from '@/src/services/language/translator';
-import { lazyFrom, type AppFeature } from '../navigation/feature';
+import type { AppFeature } from '../navigation/feature';
+import { part, staffPart } from '../navigation/parts';
 
 export type ShopParams = {
   Shop: undefined;
@@ -15,9 +16,6 @@ export type ShopParams = {
   StaffProduct: { id?: string } | undefined;
   StaffPayment: undefined;
 };
-
-const part = lazyFrom(() => import('./screens'));
-const staffPart = lazyFrom(() => import('./staff/screens'));
 
 export const shop: AppFeature<ShopParams> = {
   screens: {

@@ -1,17 +1,16 @@
 import { phrase } from '@/src/services/language/translator';
-import { lazyFrom, type AppFeature } from '../navigation/feature';
+import type { AppFeature } from '../navigation/feature';
+import { staffPart } from '../navigation/parts';
 
 export type StaffParams = {
   Staff: undefined;
   StaffActivity: undefined;
 };
 
-const part = lazyFrom(() => import('./screens'));
-
 export const staff: AppFeature<StaffParams> = {
   screens: {
-    Staff: { path: 'staff', component: part('HubScreen') },
-    StaffActivity: { path: 'staff/activity', component: part('ActivityScreen') },
+    Staff: { path: 'staff', component: staffPart('HubScreen') },
+    StaffActivity: { path: 'staff/activity', component: staffPart('ActivityScreen') },
   },
   entries: [
     {

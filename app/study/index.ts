@@ -1,5 +1,6 @@
 import { phrase } from '@/src/services/language/translator';
-import { lazyFrom, type AppFeature } from '../navigation/feature';
+import type { AppFeature } from '../navigation/feature';
+import { part } from '../navigation/parts';
 
 export type StudyPlace = { projectId?: string; buildingId?: string };
 
@@ -13,7 +14,6 @@ export type StudyParams = {
   Glossary: undefined;
 };
 
-const part = lazyFrom(() => import('./screens'));
 const reference = { icon: 'grid', label: phrase('study', 'reference.short'), route: 'Reference' } as const;
 const dates = { icon: 'calendar', label: phrase('study', 'dates.title'), route: 'DateSelection' } as const;
 

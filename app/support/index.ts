@@ -1,5 +1,6 @@
 import { phrase } from '@/src/services/language/translator';
-import { lazyFrom, type AppFeature } from '../navigation/feature';
+import type { AppFeature } from '../navigation/feature';
+import { part, staffPart } from '../navigation/parts';
 import { UnreadBadge } from './UnreadBadge';
 
 export type SupportParams = {
@@ -8,8 +9,6 @@ export type SupportParams = {
   StaffSupport: { userId?: string } | undefined;
 };
 
-const part = lazyFrom(() => import('./SupportScreen'));
-const staffPart = lazyFrom(() => import('./staff/screens'));
 const entry = {
   icon: 'chatbubbles',
   label: phrase('support', 'title'),

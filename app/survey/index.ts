@@ -1,4 +1,5 @@
-import { lazyFrom, type AppFeature } from '../navigation/feature';
+import type { AppFeature } from '../navigation/feature';
+import { part } from '../navigation/parts';
 
 export type SurveyParams = {
   Measure: { buildingId?: string } | undefined;
@@ -7,8 +8,6 @@ export type SurveyParams = {
   WalkToPoint: { id: string; pointId: string };
   TwoPointFacing: { buildingId: string; recordId?: string };
 };
-
-const part = lazyFrom(() => import('./screens'));
 
 export const survey: AppFeature<SurveyParams> = {
   screens: {

@@ -1,11 +1,10 @@
 import { phrase } from '@/src/services/language/translator';
-import { lazyFrom, type AppFeature } from '../navigation/feature';
+import type { AppFeature } from '../navigation/feature';
+import { part } from '../navigation/parts';
 
 export type SyncParams = {
   Sync: undefined;
 };
-
-const part = lazyFrom(() => import('./screens'));
 
 export const sync: AppFeature<SyncParams> = {
   screens: { Sync: { path: 'sync', component: part('SyncScreen') } },

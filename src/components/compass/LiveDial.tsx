@@ -1,10 +1,8 @@
-import { atom, useAtomValue } from 'jotai';
-import { useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
 import type { DialDesign } from '@/src/domain/compass/dial';
 import type { LiveFacing } from '@/src/hooks/compass/useLiveFacing';
-import { Dial, DialFacing } from './Dial';
-import { Live } from './Live';
+import { Rotor } from './Dial';
+import { FacingDial } from './FacingDial';
 
 interface LiveDialProps {
   live: LiveFacing;
@@ -12,26 +10,6 @@ interface LiveDialProps {
   size: number;
 }
 
-/** With no reading, the dial fades and loses its needle and pointer, so that it cannot be read by mistake. */
-export function LiveDial({
-  live: { facingAtom, heading, needleDeg },
-  design,
-  size,
-}: LiveDialProps): ReactNode {
-  const reads = useAtomValue(useMemo(() => atom((get) => get(facingAtom) !== null), [facingAtom]));
-  return (
-    <View style={{ opacity: reads ? 1 : 0.3 }}>
-      <Dial
-        size={size}
-        design={design}
-        heading={heading}
-        needleDeg={reads ? needleDeg : null}
-        crossHair={reads}
-      >
-        <Live of={facingAtom}>
-          {(facing) => facing && <DialFacing design={design} degrees={facing.degrees} />}
-        </Live>
-      </Dial>
-    </View>
-  );
+export function LiveDial({ live, ...look }: LiveDialProps): ReactNode {
+  return <FacingDial {...look} shown={live} turn={(face) => <Rotor heading={live.heading}>{face}</Rotor>} />;
 }

@@ -6,7 +6,8 @@ import { KNOB_REACH, knobOf, projectionOf } from '@/src/domain/floorplan/handlin
 import { hubMarks, planDial } from '@/src/domain/floorplan/marks';
 import { discOf, type Overlay, type Placement } from '@/src/domain/floorplan/placement';
 import type { PlanZoom } from '@/src/hooks/floorplan/usePlanZoom';
-import { Dial, DialFacing } from '../compass/Dial';
+import { Dial } from '../compass/Dial';
+import { DialFacing } from '../compass/DialBody';
 import { Drawing } from '../compass/Drawing';
 import { Icon } from '../ui/Icon';
 

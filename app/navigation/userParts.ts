@@ -1,0 +1,16 @@
+export { Slides } from '@/src/components/images/Slides';
+export * from '../account/screens';
+export * from '../classics/screens';
+export * from '../community/screens';
+export * from '../compass/screens';
+export * from '../export/ExportScreen';
+export * from '../floorplan/screens';
+export * from '../map/MapScreen';
+export * from '../membership/screens';
+export * from '../projects/screens';
+export * from '../rtk/screens';
+export * from '../shop/screens';
+export * from '../study/screens';
+export * from '../support/SupportScreen';
+export * from '../survey/screens';
+export * from '../sync/screens';
