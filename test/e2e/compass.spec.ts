@@ -12,6 +12,7 @@ import { makeMember, upsell } from './support/membership';
 import { addSite, createInPicker, pick, row } from './support/projects';
 import { quickConnect, SITE } from './support/rtk';
 
+const inSydney = { project: { origin: { lat: -33.87, lon: 151.21, h: 0 } } };
 const sheet = (page) => page.getByRole('dialog');
 const turnOf = (page) =>
   dial(page).evaluate(({ style }) => Math.round(-parseFloat(style.transform.slice(7))));
@@ -64,7 +65,7 @@ test('the declination comes from the model at a chosen place, and a doubtful ent
   page,
 }) => {
   const inUse = figure(page, 'Declination in use');
-  await addSite(page, { project: { origin: { lat: -33.87, lon: 151.21, h: 0 } } });
+  await addSite(page, inSydney);
   await openCompass(page);
   await button(page, 'Declination').click();
   await button(page, 'Project').click();
@@ -191,7 +192,7 @@ test('the browser’s own orientation events turn the dial the short way through
 });
 
 test('the camera explains a refusal, and then saves a photo with the reading burned in', async ({ page }) => {
-  await addSite(page);
+  await addSite(page, inSydney);
   await openCompass(page, { headingDeg: 3, pitchDeg: 90 });
   await button(page, 'Camera').click();
   await expect(shown(page, 'Ziwu may not use the camera')).toBeVisible();
@@ -208,7 +209,7 @@ test('the camera explains a refusal, and then saves a photo with the reading bur
   const [reading] = (await savedSite(page)).readings;
   expect(reading).toMatchObject({
     source: 'camera',
-    facing: { degrees: expect.closeTo(183), stance: 'lookingAt' },
+    facing: { degrees: expect.closeTo(183), stance: 'lookingAt', declinationDeg: expect.closeTo(13, 0) },
   });
   const bytes = await page.evaluate(async (image) => {
     const { state, session } = globalThis.ziwuSimulator.services;
@@ -236,7 +237,7 @@ test('the camera explains a refusal, and then saves a photo with the reading bur
 test('a reading with no position takes the declination of its building, not of the last known place', async ({
   page,
 }) => {
-  await addSite(page, { project: { origin: { lat: -33.87, lon: 151.21, h: 0 } } });
+  await addSite(page, inSydney);
   await openCompass(page, { headingDeg: 100 });
   await button(page, 'Declination').click();
   await button(page, 'Coordinates').click();

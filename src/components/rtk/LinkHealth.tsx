@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fixTypeOf } from '@/src/domain/gnss/epoch';
+import { NO_VALUE, orNone } from '@/src/domain/survey/units';
 import { formatNumber } from '@/src/domain/text/numbers';
 import { useLinkHealth } from '@/src/hooks/rtk/useLinkHealth';
 import { useErrorText } from '@/src/hooks/useWords';
@@ -10,11 +11,6 @@ import { Notice } from '../ui/Notice';
 import { Panel } from '../ui/Panel';
 import { Wrap } from '../ui/Section';
 import { formatBytes, formatLength } from './units';
-
-const NO_VALUE = '–';
-
-const shown = (value: number | null | undefined, format: (value: number) => string): string =>
-  typeof value === 'number' ? format(value) : NO_VALUE;
 
 /** The live figures of an open link, under one line on what to do next. */
 export function LinkHealth(): ReactNode {
@@ -28,7 +24,7 @@ export function LinkHealth(): ReactNode {
   const casterFacts: Fact[] = [
     [t('health.from_caster'), formatBytes(traffic.casterBytes)],
     [t('health.forwarded'), formatBytes(traffic.forwardedBytes)],
-    [t('health.base'), shown(baseDistanceM, formatLength)],
+    [t('health.base'), orNone(baseDistanceM, formatLength)],
   ];
   return (
     <>
@@ -55,12 +51,12 @@ export function LinkHealth(): ReactNode {
               : undefined
           }
         />
-        <Figure perRow={3} label={t('health.satellites')} value={shown(satellites, String)} />
-        <Figure perRow={3} label="HDOP" value={shown(hdop, (value) => formatNumber(value, 1))} />
+        <Figure perRow={3} label={t('health.satellites')} value={orNone(satellites, String)} />
+        <Figure perRow={3} label="HDOP" value={orNone(hdop, (value) => formatNumber(value, 1))} />
         <Figure
           perRow={3}
           label={t('health.age')}
-          value={shown(correctionAgeS, (seconds) => t('health.seconds', { seconds: Math.ceil(seconds) }))}
+          value={orNone(correctionAgeS, (seconds) => t('health.seconds', { seconds: Math.ceil(seconds) }))}
         />
       </Wrap>
       <Panel className="px-3">

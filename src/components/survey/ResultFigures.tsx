@@ -3,15 +3,12 @@ import { useTranslation } from 'react-i18next';
 import type { RecordType } from '@/src/contract/survey';
 import { formatDegrees } from '@/src/domain/bearings/angles';
 import type { HeightDifference, Results } from '@/src/domain/survey/results';
-import { formatArea, formatMetres, NO_VALUE, shortName } from '@/src/domain/survey/units';
+import { formatArea, formatMetres, NO_VALUE, orNone, shortName } from '@/src/domain/survey/units';
 import { useSurveyText } from '@/src/hooks/survey/useSurveyText';
 import { Figure } from '../ui/Figure';
 import { Notice } from '../ui/Notice';
 import { Section, Wrap } from '../ui/Section';
 import { SegmentTable } from './SegmentTable';
-
-const orNone = (value: number | null | undefined, format: (value: number) => string): string =>
-  typeof value === 'number' ? format(value) : NO_VALUE;
 
 function HeightFigure({ label, rise }: { label: string; rise: HeightDifference | undefined }): ReactNode {
   const { t } = useTranslation('survey');

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDegrees } from '@/src/domain/bearings/angles';
 import type { Segment } from '@/src/domain/survey/results';
-import { formatMetres, NO_VALUE } from '@/src/domain/survey/units';
+import { formatMetres, orNone } from '@/src/domain/survey/units';
 import { useSurveyText } from '@/src/hooks/survey/useSurveyText';
 import type { Column } from '../ui/Table';
 import { LongTable } from './LongTable';
@@ -28,7 +28,7 @@ export function SegmentTable({ segments }: { segments: Segment[] }): ReactNode {
     {
       title: t('results.azimuth'),
       width: 72,
-      cell: ({ azimuthDeg }) => (azimuthDeg === null ? NO_VALUE : formatDegrees(azimuthDeg)),
+      cell: ({ azimuthDeg }) => orNone(azimuthDeg, formatDegrees),
     },
   ];
   const columns: Column<Segment>[] = [

@@ -11,6 +11,9 @@ export const toMu = (areaM2: number): number => (areaM2 * 15) / 10_000;
 /** Stands where a figure cannot be given yet. */
 export const NO_VALUE = '—';
 
+export const orNone = (value: number | null | undefined, format: (value: number) => string): string =>
+  typeof value === 'number' ? format(value) : NO_VALUE;
+
 export const formatPosition = ({ lat, lon, h }: Position): string =>
   `${formatNumber(lat, 8)}°, ${formatNumber(lon, 8)}°, ${formatMetres(h, 3)}`;
 
