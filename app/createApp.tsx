@@ -1,9 +1,11 @@
 import '@/global.css';
 import { Provider, useAtomValue } from 'jotai';
-import type { ReactNode } from 'react';
+import { Suspense, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import type { SlidesProps } from '@/src/components/images/Slides';
+import { SlidesContext } from '@/src/components/images/slidesContext';
 import { Failure } from '@/src/components/navigation/Failure';
 import { GestureRoot } from '@/src/components/ui/GestureRoot';
 import { Loading } from '@/src/components/ui/Progress';
@@ -12,6 +14,14 @@ import { Toasts } from '@/src/components/ui/Toasts';
 import { ServicesContext, useServices } from '@/src/hooks/useServices';
 import type { Services } from '@/src/services/createServices';
 import { Navigation } from './navigation/Navigation';
+import { part } from './navigation/parts';
+
+const Slides = part('Slides');
+const drawSlides = (props: SlidesProps): ReactNode => (
+  <Suspense fallback={<Loading />}>
+    <Slides {...props} />
+  </Suspense>
+);
 
 function WhenReady({ children }: { children: ReactNode }): ReactNode {
   const { startupAtom, start } = useServices();
@@ -38,7 +48,9 @@ export function createApp(services: Services, above?: ReactNode): () => ReactNod
                     )}
                   >
                     <WhenReady>
-                      <Navigation>{above}</Navigation>
+                      <SlidesContext value={drawSlides}>
+                        <Navigation>{above}</Navigation>
+                      </SlidesContext>
                     </WhenReady>
                   </ErrorBoundary>
                   <Toasts />

@@ -1,17 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useContext, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ImageRef } from '@/src/contract/images';
 import type { Size } from '@/src/domain/images/sizes';
 import { IconButton } from '../ui/Button';
+import { GestureRoot } from '../ui/GestureRoot';
 import { Layer } from '../ui/Layer';
 import { Text } from '../ui/Text';
 import { Toasts } from '../ui/Toasts';
-import { Slides } from './Slides';
+import { SlidesContext } from './slidesContext';
 import { ViewerFooter, type ViewerAction } from './ViewerFooter';
 
 const ARROW_STEPS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
@@ -52,6 +52,7 @@ export function ImageViewer({
   const { t } = useTranslation(['images', 'common']);
   const { top, bottom, left, right } = useSafeAreaInsets();
   const focused = useIsFocused();
+  const drawSlides = useContext(SlidesContext);
   const [frame, setFrame] = useState<Size>();
   const [enlargedAt, setEnlargedAt] = useState<number | null>(null);
   const enlarged = enlargedAt === index;
@@ -71,7 +72,7 @@ export function ImageViewer({
   return (
     <Layer label={position} onDismiss={onClose}>
       <StatusBar style="light" />
-      <GestureHandlerRootView style={{ flex: 1, backgroundColor: 'black' }}>
+      <GestureRoot style={{ flex: 1, backgroundColor: 'black' }}>
         <View
           className="flex-1"
           style={{ marginTop: top, marginBottom: bottom, marginLeft: left, marginRight: right }}
@@ -119,22 +120,21 @@ export function ImageViewer({
               setFrame({ width: layout.width, height: layout.height })
             }
           >
-            {frame && (
-              <Slides
-                images={images}
-                index={index}
-                label={caption || position}
-                frame={frame}
-                enlarged={enlarged}
-                onEnlarged={setEnlarged}
-                onIndex={turnTo}
-                onClose={onClose}
-              />
-            )}
+            {frame &&
+              drawSlides({
+                images,
+                index,
+                label: caption || position,
+                frame,
+                enlarged,
+                onEnlarged: setEnlarged,
+                onIndex: turnTo,
+                onClose,
+              })}
           </View>
           <ViewerFooter image={image} caption={caption} actions={actions} />
         </View>
-      </GestureHandlerRootView>
+      </GestureRoot>
       <Toasts />
       {children}
     </Layer>

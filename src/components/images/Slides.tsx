@@ -44,7 +44,7 @@ function Slide({ image, place, frame, label, zoom }: SlideProps): ReactNode {
   );
 }
 
-interface SlidesProps {
+export interface SlidesProps {
   images: readonly ImageRef[];
   index: number;
   label: string;
