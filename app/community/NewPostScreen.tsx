@@ -74,7 +74,7 @@ export function NewPostScreen({ navigation }: ScreenProps<'NewPost'>): ReactNode
           readOnly={sending.busy}
           value={draft.text}
           onChangeText={draft.setText}
-          className="max-h-56 min-h-44 p-3 text-base text-text web:max-h-none web:outline-none web:[field-sizing:content]"
+          className="max-h-56 min-h-44 p-3 text-field text-text web:leading-normal web:max-h-none web:outline-none web:[field-sizing:content]"
         />
         <View className="pb-3 pl-3">
           <AttachmentStrip

@@ -56,7 +56,7 @@ export function Composer({ spec, label, onSend }: ComposerProps): ReactNode {
             value={draft.text}
             onChangeText={(text) => sending.busy || draft.setText(text)}
             onKeyPress={atDesk ? sendOnEnter : undefined}
-            className={`max-h-40 min-h-11 min-w-0 p-2.5 text-[1rem] text-text web:leading-normal web:outline-none web:[field-sizing:content] ${spec.maxImages > 0 ? 'w-full' : 'flex-1'}`}
+            className={`max-h-40 min-h-11 min-w-0 p-2.5 text-field text-text web:leading-normal web:outline-none web:[field-sizing:content] ${spec.maxImages > 0 ? 'w-full' : 'flex-1'}`}
           />
           {spec.maxImages > 0 && <AttachButtons draft={draft} disabled={sending.busy} />}
           <View className="ml-auto h-11 w-11 justify-center">
