@@ -49,7 +49,10 @@ function paragraphsOf(text: string): string[] {
 
 /** The notices of all that the app ships, read from the installed packages. */
 export function collectLicences(): Licences {
-  const works = new Map([['Noto Serif CJK', { licence: 'OFL-1.1', text: read('assets/fonts/OFL.txt') }]]);
+  const works = new Map([
+    ['Noto Serif CJK', { licence: 'OFL-1.1', text: read('assets/fonts/OFL.txt') }],
+    ['country-coder', { licence: 'ISC', text: read('src/domain/map/mainlandRings.licence.txt') }],
+  ]);
   for (const folder of shippedFolders()) {
     const { name, license = '' } = manifestOf(folder);
     if (!works.has(name)) works.set(name, { licence: license, text: noticesIn(folder) });

@@ -1,27 +1,10 @@
 import type { Place } from '@/src/contract/common';
+import outline from './mainlandRings.json';
 import { encloses } from './tapping';
 
-/**
- * A coarse ring, as longitude and latitude, around the area where Apple and Google shift their street
- * maps. It follows no border exactly: within some tens of kilometres of a land border it can be wrong.
- */
-// prettier-ignore
-const RING: [number, number][] = [
-  [73.5, 39.5], [75.5, 36.8], [78.2, 35.4], [78.6, 31.8], [81.2, 30], [86, 27.9], [89, 27.4], [90, 28.2],
-  [92, 27.8], [96, 29.3], [97.4, 28.2], [98.6, 27.5], [98.6, 26], [97.5, 24.7], [97.6, 23.85], [98.8, 24],
-  [99.2, 22.1], [101.7, 21.1], [101.8, 22.4], [104, 22.48], [105.3, 23.3], [106.7, 22.8], [106.65, 22],
-  [108, 21.5], [108, 17.8], [111.5, 17.8], [113.52, 21.9], [113.53, 22.217], [113.75, 22.217],
-  [113.9, 22.45], [114.05, 22.505], [114.15, 22.54], [114.45, 22.56], [114.5, 22.2], [117.5, 23],
-  [118.2, 24.3], [118.2, 24.52], [118.55, 24.53], [119.5, 24.8], [120, 25.6], [119.8, 26.2], [120.6, 26.5],
-  [123.2, 30], [124.2, 39.7],
-  [124.4, 40.11], [126.9, 41.7], [128.2, 41.4], [129.9, 42.9], [130.6, 42.4], [131.3, 44.8], [133.1, 45.1],
-  [134.8, 48.4], [131, 47.7], [130.6, 48.9], [127.6, 49.8], [127.55, 50.25], [125.8, 53.1], [121.5, 53.6],
-  [119.2, 50.3], [116.7, 49.85], [115.5, 47.9], [118.5, 48], [119.9, 46.7], [111.9, 45.1], [111.7, 43.6],
-  [105, 41.6], [96.4, 42.7], [95.3, 44.3], [90.9, 45.3], [90.3, 47.7], [87.3, 49.1], [85.5, 47.1],
-  [82.9, 47.2], [82.3, 45.4], [79.9, 44.9], [80.2, 42.1], [74.8, 40.5],
-];
-const corners = RING.map(([e, n]) => ({ e, n }));
+const rings = outline.rings.map(({ lon, lat }) => lon.map((e, at) => ({ e, n: lat[at] ?? 0 })));
 
+/** Where Apple and Google shift their street maps. Hong Kong and Macau are holes: they lie in a second ring. */
 export function isInMainland({ lat, lon }: Place): boolean {
-  return encloses(corners, { e: lon, n: lat });
+  return rings.filter((ring) => encloses(ring, { e: lon, n: lat })).length === 1;
 }

@@ -40,6 +40,11 @@ test.each(
     Lhasa: [29.65, 91.14],
     Kashgar: [39.47, 75.99],
     Jinghong: [22.01, 100.8],
+    Hengqin: [22.12, 113.54],
+    Ruili: [24.01, 97.85],
+    Dongxing: [21.55, 107.97],
+    "Ji'an": [41.13, 126.19],
+    Heihe: [50.24, 127.49],
   }),
 )("a phone's street map is shifted in %s", (_name, [lat, lon]) => {
   expect(isInMainland({ lat, lon })).toBe(true);
@@ -53,6 +58,11 @@ test.each(
     Kinmen: [24.43, 118.32],
     Matsu: [26.16, 119.95],
     Tainan: [22.99, 120.21],
+    Muse: [23.98, 97.91],
+    'Lao Cai': [22.48, 103.98],
+    'Mong Cai': [21.52, 107.97],
+    Sinuiju: [40.09, 124.41],
+    Blagoveshchensk: [50.28, 127.53],
     Hanoi: [21.03, 105.85],
     Seoul: [37.57, 126.98],
     Singapore: [1.35, 103.82],
