@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { afterEach, expect, test, vi } from 'vitest';
 import { tangentPlaneAt } from '@/src/domain/geodesy/enu';
 import { settleRecord } from '@/src/domain/survey/results';
+import { anOverlay } from '@/test/support/floorplan';
 import { aBuilding, aProject } from '@/test/support/rows';
 import { aRecord, ORIGIN, somePoints } from '@/test/support/survey';
 import { openDevice } from '@/test/support/syncDevice';
@@ -36,6 +37,17 @@ test('on one field the later arrival wins whatever the clocks say, and a note ke
   expect(phone.notes()).toMatchObject([
     { cause: 'overwritten', rowId: buildingId, displaced: { name: 'Rear hall' } },
   ]);
+});
+
+test("a plan's dial never gets one device's rotation with the other's north", async () => {
+  const { phone, tablet, buildingId } = await site();
+  const id = await phone.create('overlay', anOverlay({ buildingId, rotationDeg: 10, declinationDeg: -5 }));
+  await syncAll(phone, tablet);
+  await phone.update('overlay', id, { rotationDeg: 15, north: 'true', opacity: 0.5 });
+  await tablet.update('overlay', id, { rotationDeg: 40 });
+  await syncAll(phone, tablet);
+  expect(phone.rows.get('overlay', id)).toMatchObject({ rotationDeg: 40, north: 'magnetic', opacity: 0.5 });
+  expect(phone.notes().map(({ displaced }) => displaced)).toEqual([{ rotationDeg: 15, north: 'true' }]);
 });
 
 test.each([

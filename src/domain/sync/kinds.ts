@@ -26,6 +26,20 @@ export const parentLinks: Record<RowKind, ParentLink | null> = {
 
 export const rowKinds = Object.keys(parentLinks) as RowKind[];
 
+/** Fields that mean something only together, such as a dial's rotation and the north that it is of. */
+const fieldSets: Partial<Record<RowKind, string[][]>> = {
+  overlay: [
+    ['rotationDeg', 'north'],
+    ['offsetX', 'offsetY'],
+  ],
+};
+
+/** The names, with those of the fields that are sent, replaced and restored along with them. */
+export function withCompanions(kind: RowKind, names: string[]): string[] {
+  const setOf = (name: string): string[] => fieldSets[kind]?.find((set) => set.includes(name)) ?? [name];
+  return [...new Set(names.flatMap(setOf))];
+}
+
 export function parentIdOf(kind: RowKind, fields: Record<string, unknown>): string | null {
   const link = parentLinks[kind];
   const id = link && fields[link.field];

@@ -4,7 +4,7 @@ import type { Change, Edit } from '@/src/contract/sync';
 import { CodedError } from '../errors';
 import { withDerived } from './derived';
 import { applyChange, lineageOf, pick, type FieldValues, type FindRow, type RowState } from './edits';
-import { parentIdOf } from './kinds';
+import { parentIdOf, withCompanions } from './kinds';
 
 /** What the server holds when an edit arrives. */
 export interface Ground {
@@ -67,15 +67,16 @@ export function settle(edit: Edit, ground: Ground): Outcome {
     const given = accepted(change, normalised(current, change.fields));
     const seen = change.op === 'update' ? (normalised(current, pick(change.before, names)) ?? {}) : {};
     const held = normalised(current, {}) ?? current.fields;
-    const meant = names.filter((name) => !dequal(given[name], seen[name]));
+    const edited = names.filter((name) => !dequal(given[name], seen[name]));
+    const meant = withCompanions(change.kind, edited);
     const clashing = meant.filter(
       (name) => !isBlank(held[name]) && !dequal(held[name], given[name]) && !dequal(held[name], seen[name]),
     );
     // An origin is the one field where the earlier arrival wins.
     const displaced = clashing.filter((name) => change.kind !== 'project' || name !== 'origin');
     if (displaced.length < clashing.length) note('origin', change.id, { origin: given.origin });
-    if (displaced.length > 0)
-      note(ground.offered ? 'recovered' : 'overwritten', change.id, pick(current.fields, displaced));
+    const lost = pick(current.fields, withCompanions(change.kind, displaced));
+    if (displaced.length > 0) note(ground.offered ? 'recovered' : 'overwritten', change.id, lost);
     apply({ ...change, fields: pick(given, meant) }, edit.at);
   }
 

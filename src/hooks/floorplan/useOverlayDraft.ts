@@ -5,6 +5,8 @@ import type { PlanOverlay } from '@/src/contract/floorplan';
 import type { Facing } from '@/src/contract/projects';
 import type { Row } from '@/src/contract/rows';
 import { placeOfProject } from '@/src/domain/compass/places';
+import { pick } from '@/src/domain/sync/edits';
+import { withCompanions } from '@/src/domain/sync/kinds';
 import { useDeclination } from '../bearings/useDeclination';
 import { useRows } from '../useRows';
 
@@ -51,11 +53,13 @@ export function useOverlayDraft(saved: PlanOverlay): OverlayDraft {
     site: { project: rows.get('project', building?.projectId), building, place, facing, declinationDeg },
     changed: steps.length > 0,
     change(fields, control) {
-      if (dequal({ ...edited, ...fields }, edited)) return;
+      const next = { ...edited, ...fields };
+      if (dequal(next, edited)) return;
+      const whole = pick(next, withCompanions('overlay', Object.keys(fields)));
       setSteps((earlier) => {
         const last = earlier.at(-1);
         const kept = control && control === last?.control ? earlier.slice(0, -1) : earlier;
-        return [...kept, { fields: { ...last?.fields, ...fields }, control }];
+        return [...kept, { fields: { ...last?.fields, ...whole }, control }];
       });
     },
     undo: () => setSteps((earlier) => earlier.slice(0, -1)),

@@ -11,7 +11,7 @@ import {
   type Intent,
   type RowState,
 } from '@/src/domain/sync/edits';
-import { parentIdOf } from '@/src/domain/sync/kinds';
+import { parentIdOf, withCompanions } from '@/src/domain/sync/kinds';
 import { CHANGES_PER_EDIT } from '@/src/domain/sync/limits';
 import type { Rows } from '@/src/domain/sync/rowIndex';
 import type { Contract } from '../contract';
@@ -30,7 +30,8 @@ function changeFor(intent: Intent, current: RowState | undefined, { rowSchemas }
   if (intent.op !== 'update') return intent;
 
   const fields = checked(rowSchemas[kind], { ...current.fields, ...intent.fields });
-  const changed = Object.keys(intent.fields).filter((name) => !dequal(fields[name], current.fields[name]));
+  const edited = Object.keys(intent.fields).filter((name) => !dequal(fields[name], current.fields[name]));
+  const changed = withCompanions(kind, edited);
   if (changed.length === 0) return null;
   return { op: 'update', kind, id, fields: pick(fields, changed), before: pick(current.fields, changed) };
 }
