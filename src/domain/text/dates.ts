@@ -10,3 +10,8 @@ export function formatDay(instant: Instant): string {
 export function formatMinute(instant: Instant): string {
   return lightFormat(instant, 'yyyy-MM-dd HH:mm');
 }
+
+/** How many hours this device's clock is ahead of UTC at an instant. */
+export function utcOffsetAt(instant: Instant): number {
+  return -new Date(instant).getTimezoneOffset() / 60;
+}

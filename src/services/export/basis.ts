@@ -45,6 +45,7 @@ function gridStatements(grid: Grid, origin: Position, { t }: ExportWords): State
       t('grid.zone', { zone: `${grid.number}${grid.system === 'utm' ? hemisphere : ''}` }),
     t('grid.meridian_at', { meridian: formatMeridian(grid.meridianDeg) }),
     t('grid.false_easting'),
+    grid.southern && t('grid.false_northing'),
     grid.epsg !== null && t('grid.epsg', { code: grid.epsg }),
   );
   const { e, n } = grid.project(origin);

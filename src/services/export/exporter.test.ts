@@ -156,6 +156,20 @@ describe('the workbook', () => {
 });
 
 describe('the report', () => {
+  test('names the zone of a reading’s time, as it was on that day', async () => {
+    vi.stubEnv('TZ', 'Australia/Adelaide');
+    expect(await wordsOf(aSurveyedSite(), 'pdf')).toContain('2026-03-01 13:30 UTC+10:30');
+  });
+
+  test('states the whole grid of a site in the south and west', async () => {
+    const origin = { lat: -33.45, lon: -70.66, h: 570 };
+    const site = siteWith({ points: somePoints(SQUARE, origin) }, { project: { origin } });
+    const words = await wordsOf(site, 'pdf', { grid: { system: 'utm', meridianDeg: -69 } });
+    expect(words).toMatch(/zone 19S · central meridian 69°W .* false northing 10,000 km .* EPSG:32719/);
+    // The convergence is the longitude from the meridian times the sine of the latitude, to first order.
+    expect(words).toMatch(/Grid convergence 0\.915\d°/);
+  });
+
   test('gives each building its facing, readings, results, stakes and checks', async () => {
     const words = await wordsOf(aSurveyedSite(), 'pdf', { options: { author: 'County survey office' } });
     const parts = [

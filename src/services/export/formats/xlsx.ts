@@ -2,6 +2,7 @@ import { formatUtcOffset } from '@/src/domain/calendar/days';
 import { notLoaded } from '@/src/domain/errors';
 import type { Cell, Column } from '@/src/domain/export/columns';
 import type { Sheet } from '@/src/domain/export/workbook';
+import { utcOffsetAt } from '@/src/domain/text/dates';
 import { basisOf } from '../basis';
 import type { Format, Job } from '../job';
 import { buildingColumns, readingColumns } from '../tables/directionColumns';
@@ -65,7 +66,7 @@ export const xlsx: Format = {
   async write(job) {
     const { buildings, records } = job.dossier;
     const { t } = job.words;
-    const utcOffsetHours = -job.madeAt.getTimezoneOffset() / 60;
+    const utcOffsetHours = utcOffsetAt(job.madeAt);
     const readings = buildings.flatMap((part) => part.readings.map((reading) => ({ ...part, reading })));
     const sheets = [
       sheetOf(t('sheets.buildings'), buildingColumns(job), buildings),

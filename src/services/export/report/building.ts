@@ -2,11 +2,12 @@ import type { Row } from '@/src/contract/rows';
 import { formatAngle } from '@/src/domain/bearings/angles';
 import { reversed } from '@/src/domain/bearings/bearing';
 import { divisionWordingOf, wordingOf } from '@/src/domain/bearings/direction';
+import { formatUtcOffset } from '@/src/domain/calendar/days';
 import { dialSvg } from '@/src/domain/compass/dialSvg';
 import type { DossierBuilding } from '@/src/domain/export/dossier';
 import { markup, type Content, type Markup } from '@/src/domain/export/markup';
 import { NO_VALUE } from '@/src/domain/survey/units';
-import { formatMinute } from '@/src/domain/text/dates';
+import { formatMinute, utcOffsetAt } from '@/src/domain/text/dates';
 import { formatNumber } from '@/src/domain/text/numbers';
 import { bothNorths, facingOf, type BothNorths, type BuildingFacing } from '../facing';
 import type { Job } from '../job';
@@ -36,7 +37,7 @@ function facingBlock(facing: BuildingFacing, { words: { t, bearings } }: Job): C
   const other = fromOtherNorth(facing);
   const byPhone = source === 'compass' || source === 'reading';
   return beside(
-    markup`<figure class="dial">${{ source: dialSvg(saved) }}</figure>`,
+    markup`<figure class="dial">${dialSvg(saved)}</figure>`,
     markup`<p class="lead">${bearings.bearing(saved)} ${serif(wordingOf(direction))}</p>`,
     factList([
       [t('compass:facing'), dotted(bearings.mountain(direction.facing), bearings.bearing(saved))],
@@ -71,7 +72,11 @@ function readingSection({ readings }: DossierBuilding, job: Job): Content {
     {
       title: t('compass:reading.taken'),
       kind: 'short',
-      cell: ({ takenAt, source }) => [formatMinute(takenAt), '\n', quiet(t(`compass:source.${source}`))],
+      cell: ({ takenAt, source }) => [
+        formatMinute(takenAt),
+        '\n',
+        quiet(dotted(formatUtcOffset(utcOffsetAt(takenAt)), t(`compass:source.${source}`))),
+      ],
     },
     {
       title: t('compass:facing'),

@@ -53,7 +53,7 @@ function overlaySections({ overlays, building: { facing } }: DossierBuilding, jo
     const uri = await job.pictureOf(overlay.image, PLAN_SIDE);
     if (!uri) return null;
     const { width, height } = overlay.image;
-    const dial = { source: marksSvg(overlayMarks(overlay, facing), `0 0 ${width} ${height}`) };
+    const dial = marksSvg(overlayMarks(overlay, facing), `0 0 ${width} ${height}`);
     const widestMm = Math.ceil((TALLEST_PLAN_MM * width) / height);
     return whole(
       heading(3, overlay.name, t('projects:kind.overlay')),
