@@ -1,4 +1,5 @@
 import type { Place } from '@/src/contract/common';
+import type { Row } from '@/src/contract/rows';
 import { surfaceDistance } from '../geodesy/lines';
 import type { Rows } from '../sync/rowIndex';
 import { formatDay } from '../text/dates';
@@ -20,11 +21,18 @@ export function supersedes(found: KnownPlace, known: KnownPlace | null): boolean
   return surfaceDistance(known, found) > SAME_PLACE_M;
 }
 
-/** Where a project is: its survey origin, or else a pin on one of its buildings. */
+/** Where a building stands before it is surveyed: at its pin, or else where its latest reading was taken. */
+export function roughPlaceOf(building: Row<'building'>, readings: readonly Row<'reading'>[]): Place | null {
+  return building.pin ?? readings.flatMap(({ place }) => place ?? []).at(-1) ?? null;
+}
+
+/** Where a project is: its survey origin, or else the rough place of one of its buildings. */
 export function placeOfProject(rows: Rows, projectId: string | undefined): Place | null {
   const project = rows.get('project', projectId);
   if (!project) return null;
-  return project.origin ?? rows.list('building', project.id).find(({ pin }) => pin)?.pin ?? null;
+  const placeOf = (building: Row<'building'>): Place | null =>
+    roughPlaceOf(building, rows.list('reading', building.id));
+  return project.origin ?? rows.list('building', project.id).map(placeOf).find(Boolean) ?? null;
 }
 
 /** By default to about ten metres, which is all that a rough position is worth. */

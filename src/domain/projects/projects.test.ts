@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { aBuilding, aProject, rowsOf } from '@/test/support/rows';
 import { aRecord } from '@/test/support/survey';
+import { placeOfProject } from '../compass/places';
 import { recordsOf, siteOf } from '../survey/site';
 import { contentsOf, recentProjects } from './contents';
 import { recentlyDeleted } from './deleted';
@@ -25,6 +26,13 @@ function twoProjects() {
 const ids = (list) => list.map(({ id }) => id);
 
 describe('projects', () => {
+  test('one with only compass readings takes its declination from where they were read', () => {
+    const { rows, put } = twoProjects();
+    expect(placeOfProject(rows, 'north')).toBeNull();
+    put('reading', 'door', { buildingId: 'wing', place: { lat: 24.66, lon: 117 } });
+    expect(placeOfProject(rows, 'north')).toEqual({ lat: 24.66, lon: 117 });
+  });
+
   test('contents count every depth, and nothing that is deleted already', () => {
     const { rows, put } = twoProjects();
     expect(contentsOf(rows, 'project', 'north').counts).toEqual({ building: 2, record: 2, chart: 1 });

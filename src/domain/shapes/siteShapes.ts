@@ -1,4 +1,5 @@
-import type { Place, Position } from '@/src/contract/common';
+import type { Position } from '@/src/contract/common';
+import { roughPlaceOf } from '../compass/places';
 import { inNorth } from '../bearings/bearing';
 import { tangentPlaneAt, type TangentPlane } from '../geodesy/enu';
 import { positionOf, withAxisOrigin } from '../survey/origin';
@@ -14,16 +15,14 @@ interface TrueFacing {
   azimuthDeg: number;
 }
 
-function roughPlaceOf({ building, readings }: SiteBuilding): Place | null {
-  return building.pin ?? readings.flatMap(({ place }) => place ?? []).at(-1) ?? null;
-}
-
 /** Where E/N start: the project origin or, before there is one, the first place that the site knows. */
 export function drawingOriginOf(site: Site): Position | null {
   if (site.project.origin) return site.project.origin;
   const [point] = recordsOf(site).flatMap(withAxisOrigin);
   if (point) return positionOf(point);
-  const place = site.buildings.map(roughPlaceOf).find(Boolean);
+  const place = site.buildings
+    .map(({ building, readings }) => roughPlaceOf(building, readings))
+    .find(Boolean);
   return place ? { ...place, h: 0 } : null;
 }
 
@@ -59,7 +58,7 @@ function facingShapes(
 function buildingShapes(part: SiteBuilding, origin: Position, declinationDeg: number | null): Shape[] {
   const plane = tangentPlaneAt(origin);
   const drawn = part.records.flatMap((record) => recordShapes(record, origin));
-  const place = roughPlaceOf(part);
+  const place = roughPlaceOf(part.building, part.readings);
   if (drawn.length === 0 && place) {
     const { id, name } = part.building;
     drawn.push({
