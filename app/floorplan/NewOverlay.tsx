@@ -2,6 +2,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ImageRef } from '@/src/contract/images';
 import { freshOverlay } from '@/src/domain/floorplan/placement';
+import { nextName } from '@/src/domain/projects/names';
 import { useOverlayDraft } from '@/src/hooks/floorplan/useOverlayDraft';
 import { useAction } from '@/src/hooks/useAction';
 import { useSetting } from '@/src/hooks/useSaved';
@@ -24,7 +25,7 @@ export function NewOverlay({ image, buildingId, onSaved }: NewOverlayProps): Rea
   const [fresh] = useState(() => ({
     ...freshOverlay(image, north),
     buildingId,
-    name: t('numbered', { number: store.rows.list('overlay', buildingId).length + 1 }),
+    name: nextName(store.rows.list('overlay', buildingId), (number) => t('numbered', { number })),
   }));
   const draft = useOverlayDraft(fresh);
   const release = useLeaveGuard(true);

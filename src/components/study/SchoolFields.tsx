@@ -1,6 +1,7 @@
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SchoolId } from '@/src/contract/study';
+import { inNorth } from '@/src/domain/bearings/bearing';
 import { plainDegrees } from '@/src/domain/bearings/typedAngles';
 import { Choices } from '../ui/Choices';
 import { Field } from '../ui/Field';
@@ -12,16 +13,22 @@ import { XuanKongFields } from './XuanKongFields';
 
 function SanHeFields({ draft: { inputs, change }, entry }: ChartProps): ReactNode {
   const { t } = useTranslation('study');
+  const { north } = entry;
+  const declinationDeg = entry.facing?.declinationDeg ?? null;
+  const exit = inputs.waterExit && inNorth(inputs.waterExit, north, declinationDeg);
   return (
     <NumberField
       label={t('sanHe.exit')}
-      hint={t(`sanHe.exit_hint.${entry.north}`)}
+      hint={t(`sanHe.exit_hint.${north}`)}
       unit="°"
       min={0}
       max={360}
       prepare={plainDegrees}
-      value={inputs.waterExitDeg ?? null}
-      onChange={(waterExitDeg) => change({ waterExitDeg })}
+      decimals={1}
+      value={exit?.degrees ?? null}
+      onChange={(degrees) =>
+        change({ waterExit: degrees === null ? null : { degrees, north, declinationDeg } })
+      }
     />
   );
 }

@@ -3,10 +3,10 @@ import type { SolarMonth } from '@/src/contract/study';
 import type { Calendar } from '@/src/domain/calendar/calendar';
 import { clockAt } from '@/src/domain/calendar/days';
 import { CHINA_UTC_OFFSET, isInCalendar } from '@/src/domain/calendar/limits';
-import { monthPillar, solarMonthAfter } from '@/src/domain/calendar/pillars';
+import { solarMonthAfter } from '@/src/domain/calendar/pillars';
 import { NINE, periodOf } from '@/src/domain/schools/periods';
 import { useStudyWords } from '@/src/hooks/study/useStudyWords';
-import { periodFrom, visitingFrom } from '@/src/services/study/schools/xuanKong';
+import { periodFrom, visitingFrom, visitingText } from '@/src/services/study/schools/xuanKong';
 import { formatInstant } from '@/src/services/study/words';
 import { Button } from '../ui/Button';
 import { Choices } from '../ui/Choices';
@@ -32,7 +32,7 @@ function VisitingField({ calendar, value, onChange }: VisitingFieldProps): React
       hint={t('xuanKong.visiting.begins', { moment: formatInstant(startAfter(0), CHINA_UTC_OFFSET) })}
     >
       <MonthStepper
-        title={`${value.year} · ${t('pillar_of.month', { name: monthPillar(value).name })}`}
+        title={visitingText(value, t)}
         canStep={(months) => isInCalendar(clockAt(startAfter(months), CHINA_UTC_OFFSET).day)}
         onStep={(months) => onChange(solarMonthAfter(value, months))}
       />

@@ -14,12 +14,12 @@ import { Wrap } from '../ui/Section';
 import { Text } from '../ui/Text';
 
 function FieldValue({ row, name }: { row: RowState; name: string }): ReactNode {
-  const { labelOf, valueOf } = useFieldWords();
+  const { label, value } = useFieldWords()(row, name);
   const [image] = name === 'image' ? imagesOf(row) : [];
   return (
     <View className="items-start gap-1">
       <Text variant="caption" ink="secondary">
-        {labelOf(name)}
+        {label}
       </Text>
       {name === 'points' && (
         <Thumbnail
@@ -31,7 +31,7 @@ function FieldValue({ row, name }: { row: RowState; name: string }): ReactNode {
         <Picture image={image} className="h-24 w-24 rounded-lg" />
       ) : (
         <Text variant="small" weight="medium" selectable className="max-w-full">
-          {valueOf(row, name)}
+          {value}
         </Text>
       )}
     </View>

@@ -4,8 +4,8 @@ import { lengthOf, NAME_LENGTH } from '../text/limits';
 import type { Intent } from './edits';
 import type { Conflict } from './standing';
 
-/** These follow from a record's points, so they are no choice of their own. */
-const RESULT_FIELDS = ['areaM2', 'heightDiffM', 'slopeDeg'];
+/** These follow from a record's points or a chosen date's payload, so they are no choice of their own. */
+const RESULT_FIELDS = ['areaM2', 'heightDiffM', 'slopeDeg', 'date'];
 
 export function contestedFields({ note }: Conflict): string[] {
   return Object.keys(note.displaced).filter((name) => !RESULT_FIELDS.includes(name));

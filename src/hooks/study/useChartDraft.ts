@@ -31,16 +31,9 @@ const turnedTo = (payload: ChartPayload, degrees: number): ChartPayload => ({
   facing: { ...payload.facing, degrees },
 });
 
-const inputsOf = ({
-  school: _school,
-  facing: _facing,
-  errorDeg: _errorDeg,
-  ...inputs
-}: ChartPayload): SchoolInputs => ('person' in inputs ? { ...inputs.person } : inputs);
-
 /** What was entered for one building does not carry over to the next, which brings its own date. */
 function useInputs({ building }: FacingEntry, saved?: ChartPayload): Pick<ChartDraft, 'inputs' | 'change'> {
-  const [typed, setTyped] = useState(saved ? inputsOf(saved) : {});
+  const [typed, setTyped] = useState<SchoolInputs>((saved && schools[saved.school].inputsOf?.(saved)) ?? {});
   const [buildingId, setBuildingId] = useState(building?.id);
   if (buildingId !== building?.id) {
     setBuildingId(building?.id);

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Bearing, Place } from '@/src/contract/common';
 import type { Fields } from '@/src/contract/rows';
+import type { ChartPayload, DatePayload } from '@/src/contract/study';
 import type { Axis, SurveyPoint } from '@/src/contract/survey';
 import { formatPlace } from '@/src/domain/compass/places';
 import { resultsOf } from '@/src/domain/survey/results';
@@ -8,14 +9,12 @@ import { formatArea, formatMetres } from '@/src/domain/survey/units';
 import type { RowState } from '@/src/domain/sync/edits';
 import { parentLinks } from '@/src/domain/sync/kinds';
 import { formatNumber } from '@/src/domain/text/numbers';
+import { overlayFacts, type Fact } from '@/src/services/floorplan/overlayFacts';
+import { payloadLines } from '@/src/services/study/reports';
 import { useBearingText } from '../bearings/useBearingText';
 import { useRowName } from '../projects/useRowName';
+import { useStudyWords } from '../study/useStudyWords';
 import { useRows } from '../useRows';
-
-export interface FieldWords {
-  labelOf(name: string): string;
-  valueOf(row: RowState, name: string): string;
-}
 
 const LISTED = 12;
 
@@ -23,8 +22,11 @@ const listOf = (texts: string[]): string =>
   texts.slice(0, LISTED).join(', ') + (texts.length > LISTED ? '…' : '');
 
 /** Words for any field of any row, for showing two values side by side. */
-export function useFieldWords(): FieldWords {
+export function useFieldWords(): (row: RowState, name: string) => Fact {
   const { t } = useTranslation(['sync', 'common', 'projects']);
+  const { t: floorplan } = useTranslation('floorplan');
+  const { t: bearings } = useTranslation('bearings');
+  const study = useStudyWords();
   const { summary } = useBearingText();
   const nameOf = useRowName();
   const rows = useRows();
@@ -51,20 +53,24 @@ export function useFieldWords(): FieldWords {
     return 'lat' in value ? formatPlace(value as Place, 6) : listOf(Object.values(value).map(textOf));
   }
 
-  return {
-    labelOf: (name) => t(`fields.${name}`, { defaultValue: t('fields.other') }),
-    valueOf({ kind, fields }, name) {
-      const value = fields[name];
-      if (name === parentLinks[kind]?.field) {
-        const parent = rows.stateOf(String(value));
-        return parent ? nameOf(parent) : t('common:unknown');
-      }
-      if (name === 'points' || name === 'checks') {
-        const results = name === 'points' ? resultLines(fields as Fields<'record'>) : [];
-        return [...pointLines(value as SurveyPoint[]), ...results].join('\n');
-      }
-      if (name === 'kind' && (value === 'yang' || value === 'yin')) return t(`projects:building.${value}`);
-      return textOf(name === 'axis' ? (value as Axis | null)?.facing : value);
-    },
-  };
+  function valueOf({ kind, fields }: RowState, name: string): string {
+    const value = fields[name];
+    if (name === parentLinks[kind]?.field) {
+      const parent = rows.stateOf(String(value));
+      return parent ? nameOf(parent) : t('common:unknown');
+    }
+    if (name === 'points' || name === 'checks') {
+      const results = name === 'points' ? resultLines(fields as Fields<'record'>) : [];
+      return [...pointLines(value as SurveyPoint[]), ...results].join('\n');
+    }
+    if (name === 'payload') return payloadLines(value as ChartPayload | DatePayload, study).join('\n');
+    if (name === 'kind' && (value === 'yang' || value === 'yin')) return t(`projects:building.${value}`);
+    return textOf(name === 'axis' ? (value as Axis | null)?.facing : value);
+  }
+
+  return (row, name) =>
+    (row.kind === 'overlay' && overlayFacts(row.fields as Fields<'overlay'>, floorplan, bearings)[name]) || {
+      label: t(`fields.${name}`, { defaultValue: t('fields.other') }),
+      value: valueOf(row, name),
+    };
 }

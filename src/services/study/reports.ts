@@ -39,3 +39,10 @@ export function dateReport(payload: DatePayload, words: Words): Report {
     caveat: t('caveat'),
   };
 }
+
+/** Enough of a chart or a date to tell it from another version of itself. */
+export function payloadLines(payload: ChartPayload | DatePayload, words: Words): string[] {
+  const { heading, summary, inputs } =
+    'school' in payload ? chartReport(payload, words) : dateReport(payload, words);
+  return [heading, summary, ...inputs.map(({ label, value }) => `${label} · ${value}`)];
+}

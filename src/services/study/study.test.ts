@@ -11,7 +11,7 @@ import { aChartPayload, aChosenDate, anOccasion, magnetic } from '@/test/support
 import { languages } from '../language/languages';
 import { createTranslator, speak } from '../language/translator';
 import { lunarText } from './dayWords';
-import { chartReport, dateReport } from './reports';
+import { chartReport, dateReport, payloadLines } from './reports';
 import { schoolIds, schools } from './schools';
 import { searchDays } from './search';
 import { studyWords } from './words';
@@ -24,10 +24,50 @@ async function wordsIn(language) {
 
 const on = (day, time = null) => ({ day, time, utcOffsetHours: 8 });
 const charted = (degrees) => ({ facing: magnetic(degrees), errorDeg: 1.5 });
-const everyInput = { waterExitDeg: 360, completed: on('2010-05-01'), born: on('1985-06-01'), sex: 'male' };
+const everyInput = {
+  waterExit: { ...magnetic(0), degrees: 360 },
+  completed: on('2010-05-01'),
+  born: on('1985-06-01'),
+  sex: 'male',
+};
 const fullChart = (school, degrees) => schools[school].payloadOf(charted(degrees), everyInput, calendar);
 
+describe('inputs', () => {
+  test('a water exit stays where it is on the ground when the table changes its north', () => {
+    const facing = { degrees: 175, north: 'true', declinationDeg: -5 };
+    const payload = schools.sanHe.payloadOf({ facing, errorDeg: 1.5 }, { waterExit: magnetic(2) });
+    expect(payload.waterExitDeg).toBe(357);
+  });
+
+  test.each(schoolIds)('a saved %s chart reopens the same', (id) => {
+    const saved = fullChart(id, 186);
+    expect(schools[id].payloadOf(charted(186), schools[id].inputsOf?.(saved) ?? {}, calendar)).toEqual(saved);
+  });
+});
+
 describe('reports', () => {
+  test('a chart and a date are summed up in words, for comparing two versions', async () => {
+    const words = await wordsIn('en');
+    expect(payloadLines(aChartPayload('xuanKong'), words)).toMatchInlineSnapshot(`
+      [
+        "Xuan Kong",
+        "子山午向 · Period 8 · 下卦 Xia Gua",
+        "Facing · 180.0° magnetic · 子山午向",
+        "Period · 8",
+        "Annual and monthly stars · 2026 · 庚寅 month",
+      ]
+    `);
+    expect(payloadLines(aChosenDate().payload, words)).toMatchInlineSnapshot(`
+      [
+        "2027-03-12 · 巳 Si hour, 09:00–11:00",
+        "庚寅 Geng-Yin day · 閉 Bi",
+        "Activity · 入宅 Move in",
+        "Facing · 180.0° magnetic · 子山午向",
+        "Time zone · UTC+8",
+      ]
+    `);
+  });
+
   test.each(languages)('every school and mountain is fully worded in %s', async (language) => {
     const words = await wordsIn(language);
     const reports = mountains.flatMap(({ centreDeg, index }) => [

@@ -115,6 +115,7 @@ export const baZhai: School<PayloadOf<'baZhai'>> = {
     ...facing,
     person: personFrom(inputs, calendar),
   }),
+  inputsOf: ({ person }) => ({ born: person?.born, sex: person?.sex }),
   resultOf: ({ facing }, { t, trigram }) =>
     t('baZhai.result', { gua: trigram(directionOf(facing.degrees).sitting.trigram) }),
   inputLines: ({ person }, { t }) =>

@@ -1,5 +1,6 @@
 import type { PayloadOf } from '@/src/contract/study';
 import { formatDegrees, wrapDegrees } from '@/src/domain/bearings/angles';
+import { inNorth } from '@/src/domain/bearings/bearing';
 import { directionOf, divisionWordingOf, type Direction } from '@/src/domain/bearings/direction';
 import { divisionsOf } from '@/src/domain/bearings/divisions';
 import { mountainAt, mountains, plateOffsets } from '@/src/domain/bearings/mountains';
@@ -132,10 +133,12 @@ function hillsSection({ sittingDeg }: Direction, { t, mountain }: Words): Report
 
 export const sanHe: School<PayloadOf<'sanHe'>> = {
   icon: 'water',
-  payloadOf: (facing, { waterExitDeg = null }) => ({
-    school: 'sanHe',
-    ...facing,
-    waterExitDeg: waterExitDeg && wrapDegrees(waterExitDeg),
+  payloadOf(charted, { waterExit }) {
+    const exit = waterExit && inNorth(waterExit, charted.facing.north, charted.facing.declinationDeg);
+    return { school: 'sanHe', ...charted, waterExitDeg: exit ? wrapDegrees(exit.degrees) : null };
+  },
+  inputsOf: ({ facing, waterExitDeg: degrees }) => ({
+    waterExit: degrees === null ? null : { ...facing, degrees },
   }),
   resultOf: ({ facing: { degrees } }, { t }) =>
     t('sanHe.result', {

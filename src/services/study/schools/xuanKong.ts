@@ -36,6 +36,11 @@ export function visitingFrom({ visiting }: SchoolInputs, calendar: Calendar): So
   return visiting ?? calendar.solarMonthAt(Date.now());
 }
 
+/** 2026 · 庚寅 month */
+export function visitingText(month: SolarMonth, t: Words['t']): string {
+  return `${month.year} · ${t('pillar_of.month', { name: monthPillar(month).name })}`;
+}
+
 function palaceOf(chart: rules.StarChart, palace: number, { t }: Words): Palace {
   const trigram = trigramOf(palace);
   const [periodStar, mountainStar, facingStar] = rules.starsIn(chart, palace);
@@ -161,15 +166,17 @@ export const xuanKong: School<Payload> = {
       visiting: visitingFrom(inputs, calendar),
     };
   },
+  inputsOf: ({ period, completed, method, visiting }) => ({ period, completed, method, visiting }),
   resultOf: (payload, { t }) =>
     t('xuanKong.result', {
       axis: axisOf(payload.facing.degrees),
       period: payload.period,
       method: t(`terms.${methodOf(payload)}.name`),
     }),
-  inputLines: ({ period, completed }, { t }) => [
+  inputLines: ({ period, completed, visiting }, { t }) => [
     { label: t('xuanKong.period'), value: String(period) },
     ...(completed ? [{ label: t('xuanKong.completed'), value: formatMoment(completed) }] : []),
+    { label: t('xuanKong.visiting.title'), value: visitingText(visiting, t) },
   ],
   sections(payload, words) {
     const chart = rules.starChartOf(
