@@ -2,6 +2,7 @@ import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { captureRef } from 'react-native-view-shot';
 import PdfPage from '@/src/components/floorplan/PdfPage';
@@ -22,7 +23,11 @@ jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 // Jest has no web view. The browser flows run what is inside it.
 jest.mock('@/src/components/floorplan/PdfPage', () => ({ __esModule: true, default: jest.fn(() => null) }));
 
-const press = async (name) => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+async function press(name) {
+  const buttons = await screen.findAllByRole('button', { name });
+  await act(async () => fireEvent.press(buttons.at(-1)));
+}
+
 const webView = () => PdfPage.mock.lastCall[0];
 
 test('a page of a PDF is turned by its front wall, saved and shared', async () => {
@@ -49,7 +54,12 @@ test('a page of a PDF is turned by its front wall, saved and shared', async () =
   fireEvent(await screen.findByTestId('plan-frame'), 'layout', { nativeEvent: { layout } });
   await press('Front wall');
   for (const x of [50, 350])
-    await act(async () => fireGestureHandler(getByGestureTestId('plan-tap'), [{ x, y: 250 }]));
+    await act(async () =>
+      fireGestureHandler(
+        getByGestureTestId('plan-tap'),
+        [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ state, x, y: 250 })),
+      ),
+    );
   expect(await screen.findByText('Magnetic north at 5.0° · Decl. −5.0°')).toBeOnTheScreen();
   await press('Apply');
   await press('Save');

@@ -36,7 +36,6 @@ export function useStageGesture(
     };
 
     const pan = Gesture.Pan()
-      .withTestId('plan-pan')
       .averageTouches(true)
       .minDistance(marking ? TAP_SLACK : 2)
       .onBegin((spot) =>

@@ -4,10 +4,13 @@ import {
   VerbosityLevel,
   type PDFDocumentProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
-// Imported, the parser runs in the page. A phone's web view cannot start a worker from a file address.
-import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
+import { WorkerMessageHandler } from 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 import { fitted } from '@/src/domain/images/sizes';
 import { characterMaps } from './characterMaps';
+
+// Given this, pdf.js parses in the page: a phone's web view cannot start a worker from a file address.
+// A bare import would set it too, but tree shaking drops one.
+Object.assign(globalThis, { pdfjsWorker: { WorkerMessageHandler } });
 
 export type PdfDocument = PDFDocumentProxy;
 
