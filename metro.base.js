@@ -11,7 +11,7 @@ module.exports = (projectRoot) => {
   return withNativeWind(config, {
     input: path.join(__dirname, 'global.css'),
     configPath: path.join(__dirname, 'tailwind.config.js'),
-    inlineRem: 16,
+    inlineRem: false,
     disableTypeScriptGeneration: true,
   });
 };
