@@ -31,7 +31,6 @@ export function ProfileHeader({ user, tier, onPress }: ProfileHeaderProps): Reac
           {phoneText(user.phone)}
         </Text>
         <Wrap>
-          {' '}
           <TierPill tier={tier} />
         </Wrap>
       </View>
