@@ -29,6 +29,11 @@ export function WritingMenu({ subject, onClose, onGone }: WritingMenuProps): Rea
     onGone?.();
   });
 
+  if (reporting) {
+    return (
+      <ReportSheet onReport={(complaint) => report(subject, complaint).then(onClose)} onClose={onClose} />
+    );
+  }
   return (
     <Sheet title={t(`menu.${subject.kind}`)} onClose={onClose}>
       {subject.authorId === user.id ? (
@@ -61,12 +66,6 @@ export function WritingMenu({ subject, onClose, onGone }: WritingMenuProps): Rea
             />
           )}
         </>
-      )}
-      {reporting && (
-        <ReportSheet
-          onReport={(complaint) => report(subject, complaint).then(onClose)}
-          onClose={() => setReporting(false)}
-        />
       )}
     </Sheet>
   );

@@ -45,7 +45,7 @@ function RootStack({ signedIn }: { signedIn: boolean }): ReactNode {
 }
 
 export function Navigation({ children }: { children?: ReactNode }): ReactNode {
-  const { t } = useTranslation();
+  const appName = useTranslation().t('app_name');
   const account = useAtomValue(useServices().session.accountAtom);
   const container = useNavigationContainerRef<RootParams>();
   const wide = useIsWide();
@@ -72,7 +72,9 @@ export function Navigation({ children }: { children?: ReactNode }): ReactNode {
           ref={container}
           theme={theme}
           linking={linking}
-          documentTitle={{ formatter: () => t('app_name') }}
+          documentTitle={{
+            formatter: (options) => [...new Set([options?.title ?? appName, appName])].join(' · '),
+          }}
           onReady={followTab}
           onStateChange={followTab}
         >

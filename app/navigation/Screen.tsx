@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HeaderStrip, PageTitle } from '@/src/components/navigation/Headers';
 import { ScreenFrame, type ScreenLayout } from '@/src/components/navigation/ScreenFrame';
@@ -20,6 +20,7 @@ interface Props extends ScreenLayout {
 /** The frame of every signed-in screen. */
 export function Screen({ title, tabIcon, actions, ...layout }: Props): ReactNode {
   const navigation = useAppNavigation();
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
   const right = (
     <>
       {actions}

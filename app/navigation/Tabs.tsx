@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { TabButtons } from '@/src/components/navigation/TabButtons';
 import { useIsWide } from '@/src/hooks/useTheme';
 import { useSay } from '@/src/hooks/useWords';
@@ -22,12 +24,19 @@ export function AppTabButtons(props: AppTabButtonsProps): ReactNode {
   );
 }
 
+/** The web keeps a visited tab in the page, where the keyboard would still reach its controls. */
+function TabPage({ children }: { children: ReactElement }): ReactNode {
+  return (
+    <View className={`flex-1 ${useIsFocused() ? '' : 'web:invisible'}`}>{screenBoundary({ children })}</View>
+  );
+}
+
 export function Tabs(): ReactNode {
   const wide = useIsWide();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={screenBoundary}
+      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
       tabBar={({ state, navigation }) =>
         !wide && (
           <AppTabButtons

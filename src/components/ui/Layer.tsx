@@ -1,4 +1,5 @@
-import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { atom, useAtom } from 'jotai';
+import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { Animated, Keyboard, Modal, Platform, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
@@ -13,6 +14,19 @@ export interface LayerProps {
   /** For a layer that opens a system picker or the share sheet. It must not be inside another layer. */
   opensPicker?: boolean;
   children: ReactNode;
+}
+
+const openLayersAtom = atom<number[]>([]);
+let layersMade = 0;
+
+function useIsCovered(): boolean {
+  const [serial] = useState(() => layersMade++);
+  const [open, setOpen] = useAtom(openLayersAtom);
+  useEffect(() => {
+    setOpen((serials) => [...serials, serial]);
+    return () => setOpen((serials) => serials.filter((other) => other !== serial));
+  }, [serial, setOpen]);
+  return open.some((other) => other > serial);
 }
 
 function WindowLayer({ onDismiss, sudden, children }: LayerProps): ReactNode {
@@ -41,6 +55,7 @@ function WindowLayer({ onDismiss, sudden, children }: LayerProps): ReactNode {
  */
 export function Layer(props: LayerProps): ReactNode {
   const { label, onDismiss, sudden, opensPicker, children } = props;
+  const covered = useIsCovered();
   if (Platform.OS === 'ios' && !opensPicker) return <WindowLayer {...props} />;
   return (
     <Modal
@@ -49,6 +64,7 @@ export function Layer(props: LayerProps): ReactNode {
       navigationBarTranslucent
       animationType={sudden ? 'none' : 'fade'}
       aria-label={label}
+      aria-hidden={covered}
       onRequestClose={onDismiss}
     >
       {children}
