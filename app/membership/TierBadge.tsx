@@ -9,10 +9,5 @@ export function TierBadge(): ReactNode {
   const { entitlements, today } = useEntitlements();
   const [current] = liveOn(entitlements, today);
   if (!current) return null;
-  return (
-    <Pill
-      icon="diamond"
-      label={t('standing.badge', { tier: t(`tiers.${current.tier}`), day: current.expiresAt })}
-    />
-  );
+  return <Pill label={t('standing.last_day', { day: current.expiresAt })} />;
 }

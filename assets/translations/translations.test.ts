@@ -31,6 +31,14 @@ test.each([
   expect(outline(texts)).toEqual(outline(english));
 });
 
+test.each([
+  ['English', english, /'/],
+  ['simplified Chinese', simplified, /您|接收器/],
+  ['traditional Chinese', traditional, /您|坐標|接收[機器]/],
+])('%s keeps to one apostrophe, form of address and term', (_name, texts, stray) => {
+  expect(flatten(texts).filter(([, text]) => stray.test(text))).toEqual([]);
+});
+
 test('every error code has a sentence', () => {
   const thrown = execFileSync('grep', ['-rhoE', "CodedError\\('\\w+\\.\\w+", 'app', 'src', 'server'], {
     encoding: 'utf8',

@@ -176,7 +176,7 @@ test.describe('Me', { tag: '@people' }, () => {
     await openFromMe(page, /^About/);
     await expect(shown(page, /^Version \d+\.\d+\.\d+$/)).toBeVisible();
     await button(page, /^Licences/).click();
-    await button(page, /The dial's typeface/).click();
+    await button(page, /The dial’s typeface/).click();
     await expect(page.getByRole('dialog')).toContainText('SIL OPEN FONT LICENSE Version 1.1');
   });
 });

@@ -71,7 +71,7 @@ test.describe('membership', { tag: '@commerce' }, () => {
     await openCompass(page);
     await button(page, 'Rings').click();
     await fineRing.click();
-    await expect(upsell(page)).toContainText("The dial's fine rings");
+    await expect(upsell(page)).toContainText('The dial’s fine rings');
     await button(page, 'See plans').click();
     await button(page, /^Buy VIP/).click();
     await expect(standing(page)).toContainText('VIP member');

@@ -35,7 +35,7 @@ test("a stake goes in on the building's axis, and is checked later", async ({ pa
   await button(page, 'Set the axis').click();
   await button(page, /^Through/).click();
   await button(page, /^P2/).click();
-  await button(page, /Use the building's/).click();
+  await button(page, /Use the building’s/).click();
   await expect(shown(page, '185.0° magnetic = 180.0° true')).toBeVisible();
   await button(page, 'Set').click();
 
@@ -90,7 +90,7 @@ test('an axis questions a declination that does not fit its site, and a new faci
   await button(page, 'Set the axis').click();
   const corrections = [() => button(page, /^Use −/).click(), () => field(page, 'Facing').fill('185.0')];
   for (const correct of corrections) {
-    await button(page, /Use the building's/).click();
+    await button(page, /Use the building’s/).click();
     await expect(shown(page, 'This uses a declination of 5.0°')).toBeVisible();
     await correct();
     await expect(shown(page, /185.0° magnetic = 180.\d° true/)).toBeVisible();
@@ -114,6 +114,6 @@ test('a member finds a facing from two points and saves it to the building', asy
   await expect(figure(page, 'True facing')).toContainText('180.0°Uncertainty ±0.08°');
   await expect(figure(page, 'Mountain, magnetic')).toContainText('午 Wu');
   await expect(tableRows(page, 'Compass readings')).toContainText('+2.5°');
-  await button(page, "Save as the building's facing").click();
+  await button(page, 'Save as the building’s facing').click();
   await expect(shown(page, 'Main hall now faces 180.0° true')).toBeVisible();
 });

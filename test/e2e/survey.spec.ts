@@ -119,7 +119,7 @@ test('Measure warns of another correction source, and asks about a point far fro
   await quickConnect(page);
   await connectCaster(page, { frame: 'ITRF2008' });
   await openMeasure(page);
-  await expect(shown(page, /Earlier points: the receiver's own link. Now: ITRF2008/)).toBeVisible();
+  await expect(shown(page, /Earlier points: the receiver’s own link. Now: ITRF2008/)).toBeVisible();
 
   await moveTo(page, { e: 12_000, n: 0, u: 0 });
   await button(page, 'Capture').click();

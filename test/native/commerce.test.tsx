@@ -48,7 +48,7 @@ test('a shopper orders, and is sent to support while there are no payment instru
   await open('shop/cart');
   await press('Checkout');
   fireEvent.changeText(await screen.findByLabelText('Recipient'), RECIPIENT.name);
-  fireEvent.changeText(screen.getByLabelText("Recipient's phone"), '138 0013 8000');
+  fireEvent.changeText(screen.getByLabelText('Recipient’s phone'), '138 0013 8000');
   fireEvent.changeText(screen.getByLabelText('Address'), RECIPIENT.address);
   await press('Place order');
 

@@ -86,7 +86,7 @@ test('a facing from two points is saved with its source and uncertainty', async 
   await open(`buildings/${buildingId}/facing`);
   await layOut(/^Sketch/);
   await press('Right of P1 to P2', 'radio');
-  await press("Save as the building's facing");
+  await press('Save as the building’s facing');
   await waitFor(() =>
     expect(account.store.rows.get('building', buildingId).facing).toMatchObject({
       degrees: expect.closeTo(180),

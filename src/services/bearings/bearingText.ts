@@ -18,7 +18,7 @@ export interface BearingText {
   /** Leaning toward Zi · slight, 2.4° */
   leaning(leaning: Leaning | null): string;
   voidLine(line: VoidLine): string;
-  /** 旺相 Wang Xiang · used */
+  /** 旺相 Wang Xiang · favoured */
   divisionClass(division: Division): string;
 }
 
