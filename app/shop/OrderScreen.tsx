@@ -12,6 +12,7 @@ import { takesInvoiceRequest } from '@/src/domain/shop/orderSteps';
 import { useOrder } from '@/src/hooks/shop/useOrder';
 import type { ScreenProps } from '../navigation/params';
 import { MissingScreen, Screen } from '../navigation/Screen';
+import { AskSupport } from './AskSupport';
 import { Payment } from './Payment';
 
 export function OrderScreen({ route }: ScreenProps<'Order'>): ReactNode {
@@ -49,6 +50,7 @@ export function OrderScreen({ route }: ScreenProps<'Order'>): ReactNode {
               />
             )}
           </InvoiceSection>
+          {order.status !== 'pending' && <AskSupport className="mt-2" />}
         </OrderDetails>
       )}
       {invoicing && (

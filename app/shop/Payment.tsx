@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Copyable } from '@/src/components/shop/Copyable';
-import { Button } from '@/src/components/ui/Button';
 import { Notice } from '@/src/components/ui/Notice';
 import { Card } from '@/src/components/ui/Panel';
 import { Loading } from '@/src/components/ui/Progress';
@@ -14,12 +13,11 @@ import { formatMoney } from '@/src/domain/shop/money';
 import { formatMinute } from '@/src/domain/text/dates';
 import { useTermText } from '@/src/hooks/membership/useTermText';
 import { useApiQuery } from '@/src/hooks/useApi';
-import { useAppNavigation } from '../navigation/useAppNavigation';
+import { AskSupport } from './AskSupport';
 
 /** How and by when to pay for an order. `children` are buttons. */
 export function Payment({ order, children }: { order: Order; children: ReactNode }): ReactNode {
   const { t } = useTranslation('shop');
-  const navigation = useAppNavigation();
   const termText = useTermText();
   const terms = useApiQuery('GET /payment-terms', {});
   const instructions = terms.data?.instructions;
@@ -41,13 +39,7 @@ export function Payment({ order, children }: { order: Order; children: ReactNode
       {!!instructions && <Copyable label={t('payment.how')} text={instructions} />}
       <Copyable label={t('payment.reference')} text={String(order.number)} />
       <Wrap>
-        <Button
-          variant="secondary"
-          icon="chatbubbles"
-          label={t('payment.support')}
-          onPress={() => navigation.navigate('Support')}
-          className="grow"
-        />
+        <AskSupport className="grow" />
         {children}
       </Wrap>
     </Card>

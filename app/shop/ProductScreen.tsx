@@ -46,8 +46,14 @@ export function ProductScreen({ route, navigation }: ScreenProps<'Product'>): Re
   const { t } = useTranslation('shop');
   const query = useApiQuery('GET /products/:id', { params: { id: route.params.id } });
   const product = query.data;
-  const openCart = (): void => navigation.navigate('Cart', undefined, { pop: true });
+  const toast = useToast();
   if (hasCode(query.error, 'common.not_found', 'common.invalid')) return <MissingScreen />;
+
+  function openCart(): void {
+    // It would cover the very line that was added.
+    toast.dismiss();
+    navigation.navigate('Cart', undefined, { pop: true });
+  }
 
   return (
     <Screen

@@ -6,6 +6,7 @@ import { useErrorText } from './useWords';
 export interface Toaster {
   success(title: string, detail?: string): void;
   error(error: unknown): void;
+  dismiss(): void;
 }
 
 /** A sheet that closes on saving would take the toast with it, so the toast waits for it to go. */
@@ -25,6 +26,7 @@ export function useToast(): Toaster {
     () => ({
       success: (text1, text2) => show({ type: 'success', text1, text2, visibilityTime: 3000 }),
       error: (error) => show({ type: 'error', text1: errorText(error), visibilityTime: 6000 }),
+      dismiss: () => Toast.hide(),
     }),
     [errorText],
   );
