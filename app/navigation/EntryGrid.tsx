@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Button } from '@/src/components/ui/Button';
 import { IconDisc } from '@/src/components/ui/Icon';
 import { Panel } from '@/src/components/ui/Panel';
+import { Wrap } from '@/src/components/ui/Section';
 import { Text } from '@/src/components/ui/Text';
 import { Touchable } from '@/src/components/ui/Touchable';
 import { useSay } from '@/src/hooks/useWords';
@@ -13,13 +15,30 @@ interface EntryGridProps extends Pick<Entry, 'place'> {
   params?: Record<string, string>;
 }
 
-/** An icon for each entry that the features registered for a place, four to a row where they fit. */
+/** An icon for each entry that the features registered for a place, four to a row where they fit. Fewer are buttons. */
 export function EntryGrid({ place, params }: EntryGridProps): ReactNode {
   const say = useSay();
   const open = useOpenRoute();
+  const entries = useEntries(place);
+  if (entries.length < 4) {
+    return (
+      <Wrap>
+        {entries.map(({ icon, label, route }) => (
+          <Button
+            key={route}
+            variant="secondary"
+            icon={icon}
+            label={say(label)}
+            onPress={() => open(route, params)}
+            className="grow"
+          />
+        ))}
+      </Wrap>
+    );
+  }
   return (
     <Panel className="flex-row flex-wrap py-2">
-      {useEntries(place).map(({ icon, label, route, Badge }) => (
+      {entries.map(({ icon, label, route, Badge }) => (
         <Touchable
           key={route}
           onPress={() => open(route, params)}

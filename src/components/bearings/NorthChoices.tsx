@@ -11,5 +11,5 @@ interface NorthChoicesProps {
 export function NorthChoices(props: NorthChoicesProps): ReactNode {
   const { t } = useTranslation('bearings');
   const options = (['magnetic', 'true'] as const).map((value) => ({ value, label: t(`north.${value}`) }));
-  return <Choices bare label={t('north.label')} options={options} {...props} />;
+  return <Choices bare perRow={3} label={t('north.label')} options={options} {...props} />;
 }

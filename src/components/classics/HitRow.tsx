@@ -6,6 +6,8 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { bookFace } from './typeface';
 
+const LEADING_STOPS = /^[\s，。、；：？！”’」』）》]+/;
+
 interface HitRowProps {
   hit: Hit;
   onPress(): void;
@@ -17,7 +19,7 @@ export function HitRow({ hit, onPress, className }: HitRowProps): ReactNode {
   return (
     <Touchable onPress={() => onPress()} className={`gap-1 border-border p-3 ${className}`}>
       <Text style={{ fontFamily: bookFace }}>
-        {legible(hit.before)}
+        {legible(hit.before.replace(LEADING_STOPS, ''))}
         <Text ink="primary" weight="bold" className="bg-tint">
           {legible(hit.match)}
         </Text>

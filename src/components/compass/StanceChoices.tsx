@@ -17,5 +17,5 @@ export function StanceChoices(props: StanceChoicesProps): ReactNode {
     value,
     label: t(`stance.${value}.short`),
   }));
-  return <Choices label={t('stance.label')} options={options} {...props} />;
+  return <Choices tinted label={t('stance.label')} options={options} {...props} />;
 }

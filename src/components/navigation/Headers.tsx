@@ -16,7 +16,7 @@ export function PageTitle({ title, icon, children }: HeaderProps & { icon: IconN
   return (
     <View className="mx-4 mb-2 mt-3 min-h-12 flex-row flex-wrap content-center items-center justify-end gap-x-2">
       <Icon name={icon} size={30} />
-      <Text role="heading" variant="page" ink="primary" className="min-w-[7rem] flex-1">
+      <Text role="heading" variant="page" ink="primary" className="max-w-[86%] grow">
         {title}
       </Text>
       <View className="flex-row items-center">{children}</View>

@@ -28,9 +28,9 @@ export function DeletedItem({ item, onRestore }: { item: DeletedRow; onRestore()
         <Touchable
           aria-label={t('deleted.restore_named', { name })}
           onPress={() => onRestore()}
-          className="min-h-11 min-w-11 justify-center rounded-lg bg-tint px-[10px]"
+          className="min-h-11 min-w-11 justify-center px-2"
         >
-          <Text variant="small" weight="medium" ink="primary">
+          <Text weight="medium" ink="primary">
             {t('deleted.restore')}
           </Text>
         </Touchable>

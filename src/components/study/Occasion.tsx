@@ -17,13 +17,19 @@ interface OccasionProps {
   entry: FacingEntry;
 }
 
-export function ActivityChoices({ draft: { choice, change } }: { draft: DateDraft }): ReactNode {
+export function ActivityChoices({
+  draft: { choice, change },
+  optional,
+}: {
+  draft: DateDraft;
+  optional?: boolean;
+}): ReactNode {
   const { t } = useTranslation('study');
   return (
     <Choices
       perRow={2}
       label={t('dates.activity')}
-      options={[...activityIds, null].map((value) => ({
+      options={(optional ? [...activityIds, null] : activityIds).map((value) => ({
         value,
         label: t(value ? `activity.${value}` : 'none'),
       }))}
@@ -58,7 +64,7 @@ export function OccasionSheet({ draft, entry, onClose }: OccasionProps & { onClo
       onClose={onClose}
     >
       <FacingInput entry={entry} />
-      <ActivityChoices draft={draft} />
+      <ActivityChoices optional draft={draft} />
       <ZoneField
         value={draft.choice.utcOffsetHours}
         onChange={(utcOffsetHours) => draft.change({ utcOffsetHours })}

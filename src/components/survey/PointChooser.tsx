@@ -83,7 +83,7 @@ export function PointChooser(props: PointListProps): ReactNode {
   const name = value?.name ?? t(options.length > 0 ? 'picker.choose' : 'picker.none');
 
   return (
-    <Field label={label} className="min-w-[7rem] flex-1">
+    <Field label={label} className="min-w-[8.5rem] flex-1">
       <Touchable
         aria-label={`${label}: ${name}`}
         disabled={options.length === 0}

@@ -13,7 +13,7 @@ export function PoleButton(): ReactNode {
   const satellites = useSatellites();
   if (poleHeightM === null) return null;
   return (
-    <Touchable onPress={() => edit()} className="min-h-11 items-end justify-center">
+    <Touchable onPress={() => edit()} className="ml-auto min-h-11 items-end justify-center">
       <Text variant="small" weight="medium" ink="primary" numeric>
         {t('field.pole', { length: formatMetres(poleHeightM, 3) })}
       </Text>

@@ -12,12 +12,15 @@ export interface ListRowProps {
   tone?: Tone;
   /** A picture in place of the icon. */
   leading?: ReactNode;
+  /** A pill or count beside the title. */
+  badge?: ReactNode;
   /** Pills or further lines, under the detail. */
   children?: ReactNode;
   /** Controls of its own, in place of the chevron. */
   actions?: ReactNode;
   selected?: boolean;
   onPress?(): void;
+  className?: string;
 }
 
 export function ListRow({
@@ -26,19 +29,31 @@ export function ListRow({
   icon,
   tone,
   leading,
+  badge,
   children,
   actions,
   selected,
   onPress,
+  className = '',
 }: ListRowProps): ReactNode {
   const layout = 'min-h-16 flex-1 flex-row items-center gap-3 p-3';
+  const heading = (
+    <Text weight="semibold" ink={tone === 'danger' ? 'danger' : 'text'} className="max-w-full">
+      {title}
+    </Text>
+  );
   const content = (
     <>
       {leading ?? (icon && <IconDisc name={icon} tone={tone} />)}
       <View className="flex-1 gap-0.5">
-        <Text weight="semibold" ink={tone === 'danger' ? 'danger' : 'text'}>
-          {title}
-        </Text>
+        {badge ? (
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            {heading}
+            {badge}
+          </View>
+        ) : (
+          heading
+        )}
         {!!detail && (
           <Text variant="small" ink="secondary">
             {detail}
@@ -51,7 +66,7 @@ export function ListRow({
   );
   return (
     <View
-      className={`flex-row items-center rounded-lg bg-surface ${selected ? 'border-2 border-primary' : 'border border-border p-px'}`}
+      className={`flex-row items-center rounded-lg bg-surface ${selected ? 'border-2 border-primary' : 'border border-border p-px'} ${className}`}
     >
       {onPress ? (
         <Touchable onPress={() => onPress()} className={layout}>

@@ -40,7 +40,7 @@ export function SearchBar({
         autoFocus={autoFocus}
         autoCapitalize="none"
         enterKeyHint="search"
-        className="min-h-11 min-w-0 flex-1 px-2 text-field text-text web:outline-none"
+        className="min-h-11 min-w-0 flex-1 px-2 text-field text-text web:text-ellipsis web:outline-none"
       />
       {value !== '' && (
         <IconButton icon="close-circle" ink="secondary" label={t('clear')} onPress={() => onChange('')} />

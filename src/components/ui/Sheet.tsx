@@ -59,7 +59,7 @@ export function Sheet({
           style={{ marginTop: insets.top }}
         >
           <View
-            className={`z-10 max-h-[90%] w-full max-w-[560px] bg-background ${wide ? 'rounded-xl' : 'rounded-t-xl'} ${fixed ? 'h-[90%]' : ''}`}
+            className={`z-10 max-h-[90%] w-full max-w-[560px] border-border bg-background ${wide ? 'rounded-xl border' : 'rounded-t-xl border-t'} ${fixed ? 'h-[90%]' : ''}`}
             style={{ paddingBottom: homeBar }}
           >
             <View className="flex-row items-center py-2 pl-4 pr-2">
