@@ -19,7 +19,7 @@ module.exports = defineConfig({
   },
   webServer: {
     command: 'node --import tsx test/e2e/support/serve.ts',
-    wait: { stdout: /Serving (?<playwright_test_base_url>http\S+)/ },
+    wait: { stdout: /Serving (?<playwright_test_base_url>http\S+) with (?<tour_ids>\{.*\})/ },
     gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },
     timeout: 900_000,
   },

@@ -6,11 +6,6 @@ import { aBuilding, aProject } from '../support/rows';
 import { aPoint, aRecord, ORIGIN } from '../support/survey';
 import { renderApp } from './support/renderApp';
 
-jest.mock('react-native-maps', () => ({
-  __esModule: true,
-  default: 'MapView',
-  ...Object.fromEntries(['Circle', 'Marker', 'Polygon', 'Polyline', 'UrlTile'].map((name) => [name, name])),
-}));
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   __esModule: true,

@@ -14,5 +14,10 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('expo-sensors', () => ({}));
 // On Android the picker needs its native dialogs as soon as it is imported.
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: 'MapView',
+  ...Object.fromEntries(['Circle', 'Marker', 'Polygon', 'Polyline', 'UrlTile'].map((name) => [name, name])),
+}));
 
 process.env.EXPO_PUBLIC_API_URL = 'http://127.0.0.1';
