@@ -1,7 +1,7 @@
 import { Asset } from 'expo-asset';
 import type { ExportAdapters } from '.';
 
-/** Browsers on phones return from `print` at once, and read the frame while their dialog is open. */
+/** A browser may return from `print` at once, and read the frame while its dialog is open. */
 const DIALOG_CLOSED_MS = 300_000;
 
 async function frameOf(html: string): Promise<HTMLIFrameElement> {
@@ -26,8 +26,8 @@ export const exportAdapters: ExportAdapters = {
       // The dialog names the file after the tab, not after the frame.
       const tabTitle = document.title;
       document.title = title;
+      frame.contentWindow?.addEventListener('afterprint', () => (document.title = tabTitle));
       frame.contentWindow?.print();
-      document.title = tabTitle;
       setTimeout(() => frame.remove(), DIALOG_CLOSED_MS);
       return null;
     },
