@@ -9,7 +9,7 @@ import { useSchoolGate } from '@/src/hooks/study/useSchoolGate';
 import { useStudyWords } from '@/src/hooks/study/useStudyWords';
 import { useAction } from '@/src/hooks/useAction';
 import { useRows } from '@/src/hooks/useRows';
-import { chartReport, dateReport } from '@/src/services/study/reports';
+import { reportOf } from '@/src/services/study/reports';
 import type { ScreenProps } from '../navigation/params';
 import { MissingScreen, Screen } from '../navigation/Screen';
 import { useAppNavigation } from '../navigation/useAppNavigation';
@@ -30,8 +30,7 @@ function SavedRecord({ row, content, onChangeInputs }: SavedRecordProps): ReactN
   const project = useRows().get('project', row.projectId);
   const [editing, setEditing] = useState(false);
   const remove = useAction(() => deleteRow(content.kind, row.id, row.title, navigation.goBack));
-  const report =
-    content.kind === 'chart' ? chartReport(content.payload, words) : dateReport(content.payload, words);
+  const report = reportOf(content.payload, words);
 
   const footer = (
     <>

@@ -14,10 +14,10 @@ import { Wrap } from '../ui/Section';
 import { Text } from '../ui/Text';
 
 function FieldValue({ row, name }: { row: RowState; name: string }): ReactNode {
-  const { label, value } = useFieldWords()(row, name);
+  const factsOf = useFieldWords();
   const [image] = name === 'image' ? imagesOf(row) : [];
-  return (
-    <View className="items-start gap-1">
+  return factsOf(row, name).map(({ label, value }) => (
+    <View key={label} className="items-start gap-1">
       <Text variant="caption" ink="secondary">
         {label}
       </Text>
@@ -35,7 +35,7 @@ function FieldValue({ row, name }: { row: RowState; name: string }): ReactNode {
         </Text>
       )}
     </View>
-  );
+  ));
 }
 
 /** The current values beside the ones that they replaced. */

@@ -10,7 +10,7 @@ import type { RowState } from '@/src/domain/sync/edits';
 import { parentLinks } from '@/src/domain/sync/kinds';
 import { formatNumber } from '@/src/domain/text/numbers';
 import { overlayFacts, type Fact } from '@/src/services/floorplan/overlayFacts';
-import { payloadLines } from '@/src/services/study/reports';
+import { reportOf } from '@/src/services/study/reports';
 import { useBearingText } from '../bearings/useBearingText';
 import { useRowName } from '../projects/useRowName';
 import { useStudyWords } from '../study/useStudyWords';
@@ -22,7 +22,7 @@ const listOf = (texts: string[]): string =>
   texts.slice(0, LISTED).join(', ') + (texts.length > LISTED ? '…' : '');
 
 /** Words for any field of any row, for showing two values side by side. */
-export function useFieldWords(): (row: RowState, name: string) => Fact {
+export function useFieldWords(): (row: RowState, name: string) => Fact[] {
   const { t } = useTranslation(['sync', 'common', 'projects']);
   const { t: floorplan } = useTranslation('floorplan');
   const { t: bearings } = useTranslation('bearings');
@@ -63,14 +63,18 @@ export function useFieldWords(): (row: RowState, name: string) => Fact {
       const results = name === 'points' ? resultLines(fields as Fields<'record'>) : [];
       return [...pointLines(value as SurveyPoint[]), ...results].join('\n');
     }
-    if (name === 'payload') return payloadLines(value as ChartPayload | DatePayload, study).join('\n');
     if (name === 'kind' && (value === 'yang' || value === 'yin')) return t(`projects:building.${value}`);
     return textOf(name === 'axis' ? (value as Axis | null)?.facing : value);
   }
 
-  return (row, name) =>
-    (row.kind === 'overlay' && overlayFacts(row.fields as Fields<'overlay'>, floorplan, bearings)[name]) || {
-      label: t(`fields.${name}`, { defaultValue: t('fields.other') }),
-      value: valueOf(row, name),
-    };
+  return (row, name) => {
+    const label = t(`fields.${name}`, { defaultValue: t('fields.other') });
+    if (name === 'payload') {
+      const report = reportOf(row.fields.payload as ChartPayload | DatePayload, study);
+      return [{ label, value: `${report.heading}\n${report.summary}` }, ...report.inputs];
+    }
+    const own =
+      row.kind === 'overlay' ? overlayFacts(row.fields as Fields<'overlay'>, floorplan, bearings) : {};
+    return [own[name] ?? { label, value: valueOf(row, name) }];
+  };
 }

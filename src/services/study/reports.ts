@@ -40,9 +40,6 @@ export function dateReport(payload: DatePayload, words: Words): Report {
   };
 }
 
-/** Enough of a chart or a date to tell it from another version of itself. */
-export function payloadLines(payload: ChartPayload | DatePayload, words: Words): string[] {
-  const { heading, summary, inputs } =
-    'school' in payload ? chartReport(payload, words) : dateReport(payload, words);
-  return [heading, summary, ...inputs.map(({ label, value }) => `${label} · ${value}`)];
+export function reportOf(payload: ChartPayload | DatePayload, words: Words): Report {
+  return 'school' in payload ? chartReport(payload, words) : dateReport(payload, words);
 }
