@@ -2,7 +2,7 @@ import type { ProfileEdit } from '@/src/contract/account';
 import type { User } from '@/src/contract/auth';
 import { lockUser } from '../auth/users';
 import type { ServerContext } from '../context';
-import { queryAll, transaction, type Db } from '../database/pool';
+import { queryIds, transaction, type Db } from '../database/pool';
 import { eraseReleased } from '../images/erasing';
 import { assertOwnImages } from '../images/ownership';
 
@@ -18,7 +18,6 @@ export async function editProfile(context: ServerContext, userId: string, edit: 
   return { ...before, ...edit };
 }
 
-export async function avatarsAmong(db: Db, imageIds: string[]): Promise<string[]> {
-  const sql = `select avatar ->> 'id' as id from users where avatar ->> 'id' = any($1)`;
-  return (await queryAll<{ id: string }>(db, sql, [imageIds])).map(({ id }) => id);
+export function avatarsAmong(db: Db, imageIds: string[]): Promise<string[]> {
+  return queryIds(db, `select avatar ->> 'id' as id from users where avatar ->> 'id' = any($1)`, [imageIds]);
 }

@@ -7,7 +7,7 @@ import { uuidFrom } from '@/src/domain/ids';
 import { QUERY_LENGTH } from '@/src/domain/classics/limits';
 import { partsFor } from '@/src/domain/classics/passages';
 import { foldOnto, nothingFolded, placeOf } from '@/src/domain/classics/search';
-import { queryAll, transaction, type Transaction } from '../database/pool';
+import { lockName, queryAll, transaction, type Transaction } from '../database/pool';
 import { editBook, findBook, passagesOf } from './books';
 import type { BookText } from './import/typeset';
 
@@ -85,7 +85,7 @@ async function shelve(tx: Transaction, { id, details, stated, ...text }: NewBook
 /** Several processes may start at once, so those that write books take turns. */
 function inTurn<Result>(pool: Pool, work: (tx: Transaction) => Promise<Result>): Promise<Result> {
   return transaction(pool, async (tx) => {
-    await tx.query(`select pg_advisory_xact_lock(hashtext('classics.shelving'))`);
+    await lockName(tx, 'classics/shelving');
     return work(tx);
   });
 }

@@ -4,7 +4,7 @@ import type { Post, PostFields } from '@/src/contract/community';
 import { COMMENTS_COUNTED } from '@/src/domain/community/rules';
 import type { Caller } from '../auth/sessions';
 import { PAGE_LIMIT, pageOf } from '../database/lists';
-import { queryAll, queryFirst, type Db, type Transaction } from '../database/pool';
+import { queryAll, queryFirst, queryIds, type Db, type Transaction } from '../database/pool';
 import { IS_SHOWN, WITH_AUTHOR, WRITING_COLUMNS, type Listed } from './writings';
 
 const SHOWN_POSTS = `select ${WRITING_COLUMNS}, w.serial, w.images from posts w ${WITH_AUTHOR} where ${IS_SHOWN}`;
@@ -60,18 +60,14 @@ export function deletePost(db: Db, authorId: string, id: string): Promise<Pick<P
   ]);
 }
 
-async function imageIdsFrom(db: Db, sql: string, value: unknown): Promise<string[]> {
-  return (await queryAll<{ image_id: string }>(db, sql, [value])).map((row) => row.image_id);
-}
-
 /** Takes a post's pictures off it, and resolves to their ids. */
 export async function releaseImages(tx: Transaction, id: string): Promise<string[]> {
   await tx.query(`update posts set images = '[]' where id = $1`, [id]);
-  return imageIdsFrom(tx, 'delete from post_images where post_id = $1 returning image_id', id);
+  return queryIds(tx, 'delete from post_images where post_id = $1 returning image_id as id', [id]);
 }
 
 export function postedImages(db: Db, imageIds: string[]): Promise<string[]> {
-  return imageIdsFrom(db, 'select image_id from post_images where image_id = any($1)', imageIds);
+  return queryIds(db, 'select image_id as id from post_images where image_id = any($1)', [imageIds]);
 }
 
 export async function showsPostedImage(db: Db, imageId: string, { staff }: Caller): Promise<boolean> {

@@ -66,3 +66,13 @@ export async function queryOne<Row extends pg.QueryResultRow>(
   if (!row) throw new Error(`No row from: ${sql}`);
   return row;
 }
+
+/** For statements that select one column, named `id`. */
+export async function queryIds(db: Db, sql: string, values: unknown[] = []): Promise<string[]> {
+  return (await queryAll<{ id: string }>(db, sql, values)).map(({ id }) => id);
+}
+
+/** Makes the transactions that name the same thing take turns, across processes. */
+export async function lockName(tx: Transaction, name: string): Promise<void> {
+  await tx.query('select pg_advisory_xact_lock(hashtextextended($1, 0))', [name]);
+}

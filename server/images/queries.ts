@@ -1,5 +1,13 @@
 import type { Size } from '@/src/domain/images/sizes';
-import { queryAll, queryFirst, queryOne, type Db, type Transaction } from '../database/pool';
+import {
+  lockName,
+  queryAll,
+  queryFirst,
+  queryIds,
+  queryOne,
+  type Db,
+  type Transaction,
+} from '../database/pool';
 
 /** How long an upload may wait for the row, post or message that names it. */
 const GRACE_DAYS = 30;
@@ -11,10 +19,6 @@ export interface ImageRow extends Size {
 }
 
 const COLUMNS = 'id, owner_id as "ownerId", width, height, bytes';
-
-async function idsFrom(db: Db, sql: string, values: unknown[]): Promise<string[]> {
-  return (await queryAll<{ id: string }>(db, sql, values)).map(({ id }) => id);
-}
 
 export function findImage(db: Db, id: string): Promise<ImageRow | undefined> {
   return queryFirst(db, `select ${COLUMNS} from images where id = $1`, [id]);
@@ -38,9 +42,9 @@ export function imagesOwnedBy(db: Db, ownerId: string): Promise<object[]> {
   );
 }
 
-/** Makes one user's uploads take turns, across processes, until the transaction ends. */
-export async function lockQuota(tx: Transaction, ownerId: string): Promise<void> {
-  await tx.query('select pg_advisory_xact_lock(hashtextextended($1, 0))', [`images/${ownerId}`]);
+/** Makes one user's uploads take turns until the transaction ends. */
+export function lockQuota(tx: Transaction, ownerId: string): Promise<void> {
+  return lockName(tx, `images/${ownerId}`);
 }
 
 export async function bytesOwnedBy(db: Db, ownerId: string): Promise<number> {
@@ -67,13 +71,13 @@ export async function markStored(db: Db, { id, width, height, bytes }: ImageRow)
 }
 
 export function lockImages(tx: Transaction, ids: string[]): Promise<string[]> {
-  return idsFrom(tx, 'select id from images where id = any($1) order by id for update', [ids]);
+  return queryIds(tx, 'select id from images where id = any($1) order by id for update', [ids]);
 }
 
 export function lockDueImages(tx: Transaction, limit: number): Promise<string[]> {
   const sql =
     'select id from images where review_at <= now() order by review_at limit $1 for update skip locked';
-  return idsFrom(tx, sql, [limit]);
+  return queryIds(tx, sql, [limit]);
 }
 
 export async function reviewTomorrow(db: Db, ids: string[]): Promise<void> {

@@ -3,9 +3,10 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Plan } from '@/src/contract/membership';
 import type { Order } from '@/src/contract/shop';
 import { RECEIPTS_AT_ONCE } from '@/src/domain/membership/entitlements';
+import { lockUser } from '../auth/users';
 import type { Db, Transaction } from '../database/pool';
 import { refusal } from '../http/refusal';
-import { insertOrder, lockCustomer, ordersOf } from '../shop/orders';
+import { insertOrder, ordersOf } from '../shop/orders';
 import { listPlans } from './plans';
 import type { Claim } from './receipts';
 
@@ -15,7 +16,7 @@ export async function unpaidPlanOrder(db: Db, userId: string): Promise<Order | u
 
 /** A user has one unpaid membership order at most, which is what makes a repeat harmless. */
 export async function orderPlan(tx: Transaction, userId: string, shown: Plan): Promise<Order> {
-  await lockCustomer(tx, userId);
+  await lockUser(tx, userId);
   const term = { tier: shown.tier, days: shown.days };
   const unpaid = await unpaidPlanOrder(tx, userId);
   if (unpaid && isDeepStrictEqual([unpaid.term, unpaid.totalCents], [term, shown.priceCents])) return unpaid;

@@ -2,9 +2,10 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Checkout, Order, StaffOrder } from '@/src/contract/shop';
 import { UNPAID_ORDERS } from '@/src/domain/shop/limits';
 import { totalOf } from '@/src/domain/shop/money';
+import { lockUser } from '../auth/users';
 import type { Transaction } from '../database/pool';
 import { refusal } from '../http/refusal';
-import { findOrder, insertOrder, lockCustomer, ordersOf, ownOrder, updateOrder } from './orders';
+import { findOrder, insertOrder, ordersOf, ownOrder, updateOrder } from './orders';
 import { reserveStock } from './stock';
 
 /**
@@ -26,7 +27,7 @@ export async function placeOrder(
   id: string,
   checkout: Checkout,
 ): Promise<Order> {
-  await lockCustomer(tx, userId);
+  await lockUser(tx, userId);
   const earlier = await findOrder(tx, id);
   if (earlier) return repeatOrder(tx, ownOrder(earlier, userId), checkout);
 

@@ -1,6 +1,6 @@
 import type { Order, Recipient, StaffOrder, TrackingEvent } from '@/src/contract/shop';
 import type { Term } from '@/src/domain/membership/entitlements';
-import { queryAll, queryFirst, type Db, type Transaction } from '../database/pool';
+import { queryAll, queryFirst, queryIds, type Db, type Transaction } from '../database/pool';
 import { HOUR_S, spendRate } from '../http/rateLimit';
 import { found } from '../http/refusal';
 import type { OrderItem } from './stock';
@@ -38,11 +38,7 @@ export function ownOrder(order: StaffOrder | undefined, userId: string): StaffOr
   return found(order?.customer?.id === userId ? order : undefined);
 }
 
-/** One customer's purchases take turns. Locks are always taken customer first, then orders, then products. */
-export async function lockCustomer(tx: Transaction, userId: string): Promise<void> {
-  found(await queryFirst(tx, 'select from users where id = $1 for no key update', [userId]));
-}
-
+/** Locks are always taken customer first, then orders, then products. */
 export async function lockOrder(tx: Transaction, id: string): Promise<StaffOrder> {
   await tx.query(
     'select from users where id = (select user_id from orders where id = $1) for no key update',
@@ -84,10 +80,6 @@ export async function updateOrder(tx: Transaction, order: StaffOrder): Promise<S
   return order;
 }
 
-export async function overdueOrderIds(db: Db): Promise<string[]> {
-  const rows = await queryAll<{ id: string }>(
-    db,
-    `select id from orders where status = 'pending' and pay_by < now()`,
-  );
-  return rows.map(({ id }) => id);
+export function overdueOrderIds(db: Db): Promise<string[]> {
+  return queryIds(db, `select id from orders where status = 'pending' and pay_by < now()`);
 }

@@ -2,7 +2,7 @@ import type { Page } from '@/src/contract/common';
 import type { Listing, Product, ProductFields, ProductQuery } from '@/src/contract/shop';
 import { fold } from '@/src/domain/classics/fold';
 import { PAGE_LIMIT, pageOf, wordPatterns } from '../database/lists';
-import { queryAll, queryFirst, queryOne, type Db, type Transaction } from '../database/pool';
+import { queryAll, queryFirst, queryIds, queryOne, type Db, type Transaction } from '../database/pool';
 
 const LISTING = 'id, name, images -> 0 as image, price_cents as "priceCents", stock';
 const PRODUCT = `${LISTING}, description, category, images, on_sale as "onSale"`;
@@ -55,12 +55,11 @@ export function storeProduct(db: Db, id: string, fields: ProductFields): Promise
   );
 }
 
-export async function picturesOfProducts(db: Db, imageIds: string[]): Promise<string[]> {
-  const rows = await queryAll<{ id: string }>(
+export function picturesOfProducts(db: Db, imageIds: string[]): Promise<string[]> {
+  return queryIds(
     db,
     `select wanted as id from unnest($1::text[]) wanted
      where exists (select from products where images @> jsonb_build_array(jsonb_build_object('id', wanted)))`,
     [imageIds],
   );
-  return rows.map(({ id }) => id);
 }

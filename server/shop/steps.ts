@@ -7,10 +7,11 @@ import {
   takesInvoiceRequest,
   type OrderStatus,
 } from '@/src/domain/shop/orderSteps';
+import { lockUser } from '../auth/users';
 import { transaction, type Transaction } from '../database/pool';
 import { refusal } from '../http/refusal';
 import { redeem } from '../membership/redeem';
-import { eventNow, lockCustomer, lockOrder, ordersOf, overdueOrderIds, updateOrder } from './orders';
+import { eventNow, lockOrder, ordersOf, overdueOrderIds, updateOrder } from './orders';
 import { returnStock } from './stock';
 
 export type OrderChange = (tx: Transaction, order: StaffOrder) => Promise<StaffOrder>;
@@ -86,7 +87,7 @@ export async function lapseOverdueOrders(pool: Pool): Promise<void> {
 
 /** Before an account is deleted: its unpaid orders are cancelled, and the others lose what names the person. */
 export async function forgetCustomer(tx: Transaction, userId: string): Promise<void> {
-  await lockCustomer(tx, userId);
+  await lockUser(tx, userId);
   const orders = await ordersOf(tx, userId);
   await returnStock(
     tx,

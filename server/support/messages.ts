@@ -1,7 +1,15 @@
 import type { MessageRange, Stretch, SupportMessage } from '@/src/contract/support';
 import type { Caller } from '../auth/sessions';
 import { PAGE_LIMIT, PAGE_SIZE } from '../database/lists';
-import { queryAll, queryFirst, queryOne, type Db, type Transaction } from '../database/pool';
+import {
+  lockName,
+  queryAll,
+  queryFirst,
+  queryIds,
+  queryOne,
+  type Db,
+  type Transaction,
+} from '../database/pool';
 
 const COLUMNS = `id, thread_user_id as "threadUserId", number, from_agent as "fromAgent", text, image,
   sent_at as "sentAt"`;
@@ -26,7 +34,7 @@ export async function readMessages(
 
 /** Makes sends of one id take turns until the transaction ends, and finds the message if it has arrived before. */
 export async function lockMessageId(tx: Transaction, id: string): Promise<SupportMessage | undefined> {
-  await tx.query('select pg_advisory_xact_lock(hashtextextended($1, 0))', [`support/${id}`]);
+  await lockName(tx, `support/${id}`);
   return queryFirst(tx, `select ${COLUMNS} from support_messages where id = $1`, [id]);
 }
 
@@ -57,9 +65,8 @@ export function wholeThread(db: Db, userId: string): Promise<SupportMessage[]> {
   ]);
 }
 
-export async function sentImages(db: Db, imageIds: string[]): Promise<string[]> {
-  const sql = 'select image_id as id from support_messages where image_id = any($1)';
-  return (await queryAll<{ id: string }>(db, sql, [imageIds])).map(({ id }) => id);
+export function sentImages(db: Db, imageIds: string[]): Promise<string[]> {
+  return queryIds(db, 'select image_id as id from support_messages where image_id = any($1)', [imageIds]);
 }
 
 export async function showsSentImage(db: Db, imageId: string, { userId, staff }: Caller): Promise<boolean> {
