@@ -1,6 +1,7 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Received } from '@/src/contract/api';
 import type { ImageRef } from '@/src/contract/images';
-import type { Product } from '@/src/contract/shop';
+import type { Product, ProductFields } from '@/src/contract/shop';
 import { formatMoney } from '@/src/domain/shop/money';
 import type { ServerContext } from '../context';
 import { transaction } from '../database/pool';
@@ -12,11 +13,16 @@ import { lockProducts, storeProduct } from './products';
 
 type ProductEdit = Received<'PUT /staff/products/:id'>['body'];
 
-/** Orders take stock while a form is open, so a count that was not touched must not be written back. */
-function stockAfter(before: Product | undefined, { stock, stockSeen }: ProductEdit): number {
-  if (!before || before.stock === stockSeen || before.stock === stock) return stock;
-  if (stock === stockSeen) return before.stock;
-  throw refusal('shop.stock_moved', { stock: before.stock });
+/** Orders and colleagues change a product while a form is open, so only what was touched is written back. */
+function edited(before: Product | undefined, { seen, ...sent }: ProductEdit): ProductFields {
+  if (!before) return sent;
+  if (sent.stock !== seen.stock && before.stock !== (seen.stock ?? sent.stock)) {
+    throw refusal('shop.stock_moved', { stock: before.stock });
+  }
+  const touched = Object.entries(sent).filter(
+    ([field, value]) => !isDeepStrictEqual(value, seen[field as keyof ProductFields]),
+  );
+  return { ...before, ...Object.fromEntries(touched) };
 }
 
 function deedsOf(before: Product | undefined, after: Product): Pick<Deed, 'action' | 'detail'>[] {
@@ -44,13 +50,14 @@ export async function editProduct(
 ): Promise<Product> {
   const { product, dropped } = await transaction(context.pool, async (tx) => {
     const [before] = await lockProducts(tx, [id]);
+    const fields = edited(before, edit);
     // Everyone can see a product's pictures, so staff may add only their own.
-    await assertOwnImages(tx, staffId, without(edit.images, before?.images));
-    const after = await storeProduct(tx, id, { ...edit, stock: stockAfter(before, edit) });
+    await assertOwnImages(tx, staffId, without(fields.images, before?.images));
+    const after = await storeProduct(tx, id, fields);
     for (const deed of deedsOf(before, after)) {
       await logAction(tx, staffId, { ...deed, subjectId: id, subject: after.name });
     }
-    return { product: after, dropped: without(before?.images, edit.images) };
+    return { product: after, dropped: without(before?.images, fields.images) };
   });
   await eraseReleased(
     context,

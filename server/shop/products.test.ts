@@ -44,7 +44,8 @@ test('pages neither skip nor repeat, and a bad cursor is refused', async () => {
 });
 
 test('a form that was open while orders came in does not put their stock back', async () => {
-  const form = { ...(await addProduct(staff)), stockSeen: 10 };
+  const seen = await addProduct(staff);
+  const form = { ...seen, seen };
   await checkOut(shopper, [{ ...form, quantity: 3 }]);
   expect((await saveProduct(staff, { ...form, priceCents: 9900 })).body).toMatchObject({
     priceCents: 9900,
@@ -54,13 +55,28 @@ test('a form that was open while orders came in does not put their stock back', 
     code: 'shop.stock_moved',
     values: { stock: 7 },
   });
-  expect((await saveProduct(staff, { ...form, priceCents: 9900, stock: 17, stockSeen: 7 })).body.stock).toBe(
-    17,
-  );
+  expect((await saveProduct(staff, { ...form, stock: 17, seen: { ...seen, stock: 7 } })).body.stock).toBe(17);
 
   const log = (await staff.call('GET /staff/actions', { query: { subjectId: form.id } })).body.items;
   expect(log.map(({ detail }) => detail)).toEqual(['7 → 17', '¥128.50 → ¥99', '¥128.50 × 10']);
   expect((await shopper.call('GET /orders')).body.items[0].totalCents).toBe(3 * 12_850);
+});
+
+test('writing off one item while another is sold does not count the two as one', async () => {
+  const seen = await addProduct(staff);
+  await checkOut(shopper, [seen]);
+  expect((await saveProduct(staff, { ...seen, seen, stock: 9 })).body.code).toBe('shop.stock_moved');
+});
+
+test("a form that was open meanwhile does not undo a colleague's price or withdrawal", async () => {
+  const seen = await addProduct(staff);
+  await saveProduct(staff, { ...seen, seen, priceCents: 20_000, onSale: false });
+  expect((await saveProduct(staff, { ...seen, seen, name: 'Brass luopan' })).body).toEqual({
+    ...seen,
+    name: 'Brass luopan',
+    priceCents: 20_000,
+    onSale: false,
+  });
 });
 
 test("a product shows the staff's pictures to everyone, and cannot take a user's", async () => {

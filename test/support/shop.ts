@@ -15,7 +15,7 @@ export const productFields = (fields = {}) => ({
   category: 'compasses',
   priceCents: 12_850,
   stock: 10,
-  stockSeen: 0,
+  seen: {},
   images: [],
   onSale: true,
   ...fields,

@@ -66,10 +66,11 @@ export const productEndpoints = {
     reply: pageSchema(productSchema),
   },
   'PUT /staff/products/:id': {
-    summary: 'Add or change a product. The stock changes only if it still is `stockSeen`',
+    summary:
+      'Add a product, or change the fields that differ from `seen`. A new count is refused if the stock has moved',
     access: 'staff',
     params: idParamsSchema,
-    body: productFieldsSchema.extend({ stockSeen: z.int() }),
+    body: productFieldsSchema.extend({ seen: productFieldsSchema.partial() }),
     reply: productSchema,
   },
 } satisfies EndpointTable;

@@ -12,7 +12,7 @@ export function useProductForm(product: Product | undefined): ContractForm<Produ
   const { images, newId } = useAccount();
   const call = useShopCall();
   const [id] = useState(() => product?.id ?? newId());
-  const [stockSeen, setStockSeen] = useState(product?.stock ?? 0);
+  const [seen, setSeen] = useState<Partial<ProductFields>>(product ?? {});
 
   return useContractForm({
     schema: ({ productFieldsSchema, yuanSchema }) =>
@@ -24,10 +24,10 @@ export function useProductForm(product: Product | undefined): ContractForm<Produ
       const added = fields.images.filter((image) => !product?.images.some((held) => held.id === image.id));
       await images.upload(added);
       try {
-        await call('PUT /staff/products/:id', { params: { id }, body: { ...fields, priceCents, stockSeen } });
+        await call('PUT /staff/products/:id', { params: { id }, body: { ...fields, priceCents, seen } });
       } catch (error) {
         // The message names the new count, so saving once more is a choice made knowing it.
-        if (hasCode(error, 'shop.stock_moved')) setStockSeen(Number(error.values.stock));
+        if (hasCode(error, 'shop.stock_moved')) setSeen({ ...seen, stock: Number(error.values.stock) });
         throw error;
       }
       await images.discard(added);

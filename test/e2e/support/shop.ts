@@ -18,7 +18,7 @@ export async function stockProduct(page, fields = {}) {
   const change = (changes) =>
     page.request.put(`/api/staff/products/${id}`, {
       headers: { authorization: `Bearer ${token}` },
-      data: { ...product, stockSeen: product.stock, ...changes },
+      data: { ...product, seen: product, ...changes },
       failOnStatusCode: true,
     });
   await change({});
