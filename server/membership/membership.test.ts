@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { serveApi } from '@/test/support/api';
-import { actOn, tally } from '@/test/support/shop';
+import { actOn, makeOverdue, tally } from '@/test/support/shop';
 import { buildServer } from '../app';
+import { shop } from '../shop';
 import { membershipAdapters } from './adapters';
 import { storeEntitlements, tierOf } from './entitlements';
 import { signReceipt, verifierFor } from './receipts';
@@ -143,4 +144,15 @@ test.each([
   await call('POST /membership/standing', { body: { utcOffsetMin } });
   setClock(instant);
   expect(await tierOf(api.pool, user.id)).toBe(tier);
+});
+
+test('a membership order that lapsed before staff saw the payment still grants all its days', async () => {
+  setClock();
+  const buyer = await api.signIn();
+  const placed = (await order(buyer)).body;
+  await makeOverdue(api, [placed]);
+  await shop.tidy(api.context);
+  expect((await buyer.call('GET /membership/order')).body.order).toBeNull();
+  await actOn(staff, placed, 'settle');
+  expect(await standing(buyer)).toEqual(A_MONTH);
 });

@@ -2,7 +2,17 @@ import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
 import { membershipEndpoints, shopEndpoints, staffEndpoints } from '@/src/contract';
 import { serveApi } from '@/test/support/api';
-import { actOn, addProduct, checkOut, COMPANY, RECIPIENT, stockOf } from '@/test/support/shop';
+import {
+  actOn,
+  addProduct,
+  checkOut,
+  COMPANY,
+  makeOverdue,
+  RECIPIENT,
+  saveProduct,
+  stockOf,
+  tally,
+} from '@/test/support/shop';
 import { transaction } from '../database/pool';
 import { shop } from '.';
 
@@ -80,15 +90,32 @@ test('an order is closed to other users, and the back office to all but staff', 
 
 test('an order that stays unpaid lapses and returns its stock once', async () => {
   const [late, paid, fresh] = [await anOrder(), await anOrder(['settle']), await anOrder()];
-  await api.pool.query(`update orders set pay_by = now() - interval '1 s' where id = any($1)`, [
-    [late.id, paid.id],
-  ]);
+  await makeOverdue(api, [late, paid]);
   await Promise.all([shop.tidy(api.context), shop.tidy(api.context)]);
   expect(await late.read()).toMatchObject({
     status: 'cancelled',
     trackingEvents: [{ kind: 'pending' }, { kind: 'lapsed' }],
   });
   expect([await late.stock(), await paid.stock(), await fresh.stock()]).toEqual([10, 9, 9]);
+});
+
+test('a payment that is noticed late settles the lapsed order once, at its own price, if the goods are there', async () => {
+  const late = await anOrder();
+  await makeOverdue(api, [late]);
+  await shop.tidy(api.context);
+  const { productId: id } = late.items[0];
+
+  await saveProduct(staff, { id, stock: 0, seen: { stock: 10 } });
+  expect((await actOn(staff, late, 'settle')).body).toEqual({
+    code: 'shop.sold_meanwhile',
+    values: { name: 'Luopan', stock: 0 },
+  });
+
+  await saveProduct(staff, { id, priceCents: 20_000, stock: 5, seen: { stock: 0 } });
+  const replies = await Promise.all([actOn(staff, late, 'settle'), actOn(staff, late, 'settle')]);
+  expect(tally(replies)).toEqual({ ok: 1, 'shop.moved_on': 1 });
+  expect(await late.read()).toMatchObject({ status: 'paid', totalCents: 12_850 });
+  expect(await late.stock()).toBe(4);
 });
 
 test('the operator sets how and by when to pay', async () => {

@@ -11,7 +11,7 @@ import { listOrders, shopFigures } from './orderLists';
 import { eventNow, findOrder } from './orders';
 import { storePaymentTerms } from './paymentTerms';
 import { listProducts } from './products';
-import { changeOrder, issueInvoice, moveOrder, trackOrder, type OrderChange } from './steps';
+import { changeOrder, issueInvoice, moveOrder, settleOrder, trackOrder, type OrderChange } from './steps';
 
 interface OrderCall {
   params: { id: string };
@@ -36,9 +36,7 @@ export function staffOrderRoutes(api: FastifyInstance, { pool }: ServerContext):
 
   route(api, 'GET /staff/orders/:id', async ({ params }) => found(await findOrder(pool, params.id)));
 
-  route(api, 'POST /staff/orders/:id/settle', (call) =>
-    act(call, { action: 'shop.settle' }, (tx, order) => moveOrder(tx, order, 'paid')),
-  );
+  route(api, 'POST /staff/orders/:id/settle', (call) => act(call, { action: 'shop.settle' }, settleOrder));
 
   route(api, 'POST /staff/orders/:id/ship', ({ body: shipment, ...call }) =>
     act(

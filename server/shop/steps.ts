@@ -5,6 +5,7 @@ import {
   awaitsInvoice,
   stepsFrom,
   takesInvoiceRequest,
+  takesLatePayment,
   type OrderStatus,
 } from '@/src/domain/shop/orderSteps';
 import { lockUser } from '../auth/users';
@@ -12,7 +13,7 @@ import { transaction, type Transaction } from '../database/pool';
 import { refusal } from '../http/refusal';
 import { redeem } from '../membership/redeem';
 import { eventNow, lockOrder, ordersOf, overdueOrderIds, updateOrder } from './orders';
-import { returnStock } from './stock';
+import { retakeStock, returnStock } from './stock';
 
 export type OrderChange = (tx: Transaction, order: StaffOrder) => Promise<StaffOrder>;
 
@@ -48,6 +49,12 @@ export async function moveOrder(
   if (status === 'cancelled') await returnStock(tx, items);
   if (status === 'paid' && term && customer) await redeem(tx, { id, userId: customer.id, ...term });
   return updateOrder(tx, customer ? next : anonymous(next));
+}
+
+export async function settleOrder(tx: Transaction, order: StaffOrder): Promise<StaffOrder> {
+  if (!takesLatePayment(order)) return moveOrder(tx, order, 'paid');
+  await retakeStock(tx, order.items);
+  return moveOrder(tx, { ...order, status: 'pending' }, 'paid');
 }
 
 /** The shopper's own cancellation. Repeating it changes nothing. */

@@ -1,9 +1,14 @@
-import type { OrderLine } from '@/src/contract/shop';
+import type { OrderLine, Product } from '@/src/contract/shop';
 import type { Transaction } from '../database/pool';
 import { refusal } from '../http/refusal';
 import { lockProducts } from './products';
 
 export type OrderItem = OrderLine & { name: string };
+
+function lockStock(tx: Transaction, lines: OrderLine[]): Promise<Product[]> {
+  const ids = lines.map(({ productId }) => productId);
+  return lockProducts(tx, ids);
+}
 
 async function moveStock(tx: Transaction, lines: OrderLine[], direction: 1 | -1): Promise<void> {
   await tx.query(
@@ -16,10 +21,7 @@ async function moveStock(tx: Transaction, lines: OrderLine[], direction: 1 | -1)
 
 /** Takes all of the lines from stock at the prices that the shopper saw, or refuses. */
 export async function reserveStock(tx: Transaction, lines: OrderLine[]): Promise<OrderItem[]> {
-  const products = await lockProducts(
-    tx,
-    lines.map(({ productId }) => productId),
-  );
+  const products = await lockStock(tx, lines);
   const items = lines.map((line) => {
     const product = products.find(({ id }) => id === line.productId);
     if (!product?.onSale) throw refusal('shop.off_sale');
@@ -32,10 +34,17 @@ export async function reserveStock(tx: Transaction, lines: OrderLine[]): Promise
   return items;
 }
 
+/** Takes a lapsed order's goods again. They have been paid for, so today's prices do not matter. */
+export async function retakeStock(tx: Transaction, items: OrderItem[]): Promise<void> {
+  const products = await lockStock(tx, items);
+  for (const { productId, name, quantity } of items) {
+    const stock = products.find(({ id }) => id === productId)?.stock ?? 0;
+    if (stock < quantity) throw refusal('shop.sold_meanwhile', { name, stock });
+  }
+  await moveStock(tx, items, -1);
+}
+
 export async function returnStock(tx: Transaction, lines: OrderLine[]): Promise<void> {
-  await lockProducts(
-    tx,
-    lines.map(({ productId }) => productId),
-  );
+  await lockStock(tx, lines);
   await moveStock(tx, lines, 1);
 }

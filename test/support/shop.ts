@@ -53,6 +53,11 @@ const bodies = {
 export const actOn = (staff, { id }, action, body = bodies[action]) =>
   staff.call(`POST /staff/orders/:id/${action}`, { params: { id }, body });
 
+export const makeOverdue = ({ pool }, orders) =>
+  pool.query(`update orders set pay_by = now() - interval '1 s' where id = any($1)`, [
+    orders.map(({ id }) => id),
+  ]);
+
 /** How many replies had each error code, with `ok` for success. */
 export function tally(replies) {
   const counts = {};

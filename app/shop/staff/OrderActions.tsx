@@ -4,7 +4,7 @@ import { RemarkSheet, ShipSheet } from '@/src/components/shop/OfficeSheets';
 import { Button, type ButtonProps } from '@/src/components/ui/Button';
 import { Wrap } from '@/src/components/ui/Section';
 import type { StaffOrder } from '@/src/contract/shop';
-import { awaitsInvoice, stepsFrom } from '@/src/domain/shop/orderSteps';
+import { awaitsInvoice, stepsFrom, takesLatePayment } from '@/src/domain/shop/orderSteps';
 import { useOrderDesk, type RemarkKind } from '@/src/hooks/shop/useOrderDesk';
 
 type SheetKind = RemarkKind | 'ship';
@@ -29,7 +29,7 @@ export function OrderActions({ order }: { order: StaffOrder }): ReactNode {
       {steps.includes('cancelled') && <Button variant="danger" {...propsFor('cancel')} />}
       {awaitsInvoice(order) && <Button variant="secondary" icon="document-text" {...propsFor('invoice')} />}
       {order.status === 'shipped' && <Button variant="secondary" icon="navigate" {...propsFor('track')} />}
-      {steps.includes('paid') && <Button icon="card" {...propsFor('settle')} />}
+      {(steps.includes('paid') || takesLatePayment(order)) && <Button icon="card" {...propsFor('settle')} />}
       {steps.includes('shipped') && <Button icon="cube" {...propsFor('ship')} />}
       {steps.includes('delivered') && <Button icon="checkmark" {...propsFor('deliver')} />}
       {sheet === 'ship' ? (

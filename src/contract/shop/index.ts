@@ -14,6 +14,7 @@ export const shopErrors = {
   'shop.off_sale': 409,
   'shop.price_changed': 409,
   'shop.short_stock': 409,
+  'shop.sold_meanwhile': 409,
   'shop.stock_moved': 409,
   'shop.too_many_events': 409,
   'shop.too_many_unpaid': 409,

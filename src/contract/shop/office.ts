@@ -56,7 +56,10 @@ export const officeEndpoints = {
     reply: pageSchema(staffOrderSchema),
   },
   'GET /staff/orders/:id': { ...oneOrder, summary: 'An order with its customer' },
-  'POST /staff/orders/:id/settle': { ...oneOrder, summary: 'Record the payment. This grants a membership' },
+  'POST /staff/orders/:id/settle': {
+    ...oneOrder,
+    summary: 'Record the payment, also of an order that has lapsed. This grants a membership',
+  },
   'POST /staff/orders/:id/ship': { ...oneOrder, summary: 'Record the shipment', body: shipmentSchema },
   'POST /staff/orders/:id/track': { ...oneOrder, summary: 'Add a tracking event', body: remarkSchema },
   'POST /staff/orders/:id/deliver': { ...oneOrder, summary: 'Record the delivery' },

@@ -29,6 +29,14 @@ export function stepsFrom({ status, term }: OrderState): OrderStatus[] {
   return (term ? membershipSteps : goodsSteps)[status] ?? [];
 }
 
+/** A payment can arrive, or be noticed, after the time limit has cancelled its order. */
+export function takesLatePayment(order: {
+  customer: object | null;
+  trackingEvents: { kind: string }[];
+}): boolean {
+  return order.customer !== null && order.trackingEvents.at(-1)?.kind === 'lapsed';
+}
+
 /** The steps that are still to come if all goes well. */
 export function stepsAhead(order: OrderState): OrderStatus[] {
   const [status] = stepsFrom(order);
