@@ -45,5 +45,9 @@ export async function noteTimeZone(db: Db, userId: string, utcOffsetMin: number)
 }
 
 export function countMembers(db: Db): Promise<{ count: number }> {
-  return queryOne(db, 'select count(distinct user_id) from entitlements where expires_at >= current_date');
+  return queryOne(
+    db,
+    `select count(distinct user_id) from entitlements left join user_clocks using (user_id)
+     where expires_at >= (now() at time zone 'utc' + make_interval(mins => coalesce(utc_offset_min, 0)))::date`,
+  );
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { makeMember } from '@/dev/membership/server';
 import { serveApi } from '@/test/support/api';
 import { actOn, makeOverdue, tally } from '@/test/support/shop';
 import { buildServer } from '../app';
@@ -156,3 +157,16 @@ test('a membership order that lapsed before staff saw the payment still grants a
   await actOn(staff, placed, 'settle');
   expect(await standing(buyer)).toEqual(A_MONTH);
 });
+
+test.each([-720, 840])(
+  'at UTC offset %i min, a user is counted as a member through their own last day',
+  async (utcOffsetMin) => {
+    const count = async () => (await staff.call('GET /staff/member-count')).body.count;
+    const [before, member] = [await count(), await api.signIn()];
+    await member.call('POST /membership/standing', { body: { utcOffsetMin } });
+    await makeMember(api.pool, member.user.id, 'vip', 0);
+    expect(await count()).toBe(before + 1);
+    await makeMember(api.pool, member.user.id, 'vip', -1);
+    expect(await count()).toBe(before);
+  },
+);
