@@ -26,6 +26,6 @@ export interface ServerFeature {
   imagesInUse?(db: Db, imageIds: string[]): Promise<string[]>;
   /** This feature's part of "Download all my data". */
   dataOf?(db: Db, userId: string): Promise<Record<string, unknown>>;
-  /** Runs before the user's row is deleted, for whatever a cascade cannot do. */
+  /** Runs once the user's row is locked and before it is deleted, for whatever a cascade cannot do. */
   forget?(tx: Transaction, userId: string): Promise<void>;
 }

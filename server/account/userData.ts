@@ -1,5 +1,5 @@
 import type { UserData } from '@/src/contract/account';
-import { findUser } from '../auth/users';
+import { findUser, lockUser } from '../auth/users';
 import type { ServerContext } from '../context';
 import { transaction } from '../database/pool';
 import { found } from '../http/refusal';
@@ -16,6 +16,7 @@ export function gatherData({ pool, features }: ServerContext, userId: string): P
 
 export function deleteUser({ pool, features }: ServerContext, userId: string): Promise<void> {
   return transaction(pool, async (tx) => {
+    await lockUser(tx, userId);
     for (const feature of features) await feature.forget?.(tx, userId);
     await tx.query('delete from users where id = $1', [userId]);
   });

@@ -42,11 +42,6 @@ export function imagesOwnedBy(db: Db, ownerId: string): Promise<object[]> {
   );
 }
 
-/** Makes one user's uploads take turns until the transaction ends. */
-export function lockQuota(tx: Transaction, ownerId: string): Promise<void> {
-  return lockName(tx, `images/${ownerId}`);
-}
-
 export async function bytesOwnedBy(db: Db, ownerId: string): Promise<number> {
   const sql = 'select coalesce(sum(bytes), 0) as total from images where owner_id = $1';
   return (await queryOne<{ total: number }>(db, sql, [ownerId])).total;
@@ -82,6 +77,10 @@ export function lockDueImages(tx: Transaction, limit: number): Promise<string[]>
 
 export async function reviewTomorrow(db: Db, ids: string[]): Promise<void> {
   await db.query(`update images set review_at = now() + interval '1 day' where id = any($1)`, [ids]);
+}
+
+export async function reviewNow(db: Db, ids: string[]): Promise<void> {
+  await db.query('update images set review_at = created_at where id = any($1)', [ids]);
 }
 
 export async function endGrace(db: Db, ownerId: string): Promise<void> {

@@ -3,11 +3,12 @@ import sharp from 'sharp';
 import type { ImageRef } from '@/src/contract/images';
 import { MEGABYTE } from '@/src/domain/images/limits';
 import type { Size } from '@/src/domain/images/sizes';
+import { lockUser } from '../auth/users';
 import { transaction } from '../database/pool';
 import type { AdminContext } from '../feature';
 import { refusal } from '../http/refusal';
 import { hasFiles, writeFiles } from './folder';
-import { bytesOwnedBy, claimId, lockImages, lockQuota, markStored, storedImages } from './queries';
+import { bytesOwnedBy, claimId, lockImages, markStored, storedImages } from './queries';
 import { render } from './rendering';
 
 export function checksumOf(bytes: Uint8Array): string {
@@ -24,7 +25,8 @@ export async function storeImage(
   const row = { id, ownerId, ...size, bytes: files.full.length + files.thumb.length };
 
   await transaction(pool, async (tx) => {
-    await lockQuota(tx, ownerId);
+    // Uploads take turns, so that none slips past the quota or the deletion of its owner.
+    await lockUser(tx, ownerId);
     if (!(await claimId(tx, row))) throw refusal('common.forbidden');
     if ((await bytesOwnedBy(tx, ownerId)) > config.IMAGE_QUOTA_MB * MEGABYTE) {
       throw refusal('images.over_quota', { megabytes: config.IMAGE_QUOTA_MB });

@@ -1,7 +1,7 @@
 import type { Standing } from '@/src/contract/membership';
 import { dayAt, tierOn, type Entitlement, type Holdings } from '@/src/domain/membership/entitlements';
 import type { Tier } from '@/src/domain/membership/tiers';
-import { queryOne, type Db } from '../database/pool';
+import { queryAll, queryFirst, queryOne, type Db } from '../database/pool';
 
 export async function holdingsOf(db: Db, userId: string): Promise<Holdings> {
   const { entitlements, utcOffsetMin } = await queryOne<{
@@ -42,6 +42,20 @@ export async function noteTimeZone(db: Db, userId: string, utcOffsetMin: number)
      on conflict (user_id) do update set utc_offset_min = $2 where c.utc_offset_min <> $2`,
     [userId, utcOffsetMin],
   );
+}
+
+export async function membershipRecordOf(db: Db, userId: string): Promise<object> {
+  const clock = await queryFirst(
+    db,
+    'select utc_offset_min as "utcOffsetMin" from user_clocks where user_id = $1',
+    [userId],
+  );
+  const purchases = await queryAll(
+    db,
+    'select id, at from redeemed_receipts where user_id = $1 order by at',
+    [userId],
+  );
+  return { ...(await standingOf(db, userId)), ...clock, purchases };
 }
 
 export function countMembers(db: Db): Promise<{ count: number }> {

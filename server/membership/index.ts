@@ -1,5 +1,5 @@
 import type { ServerFeature } from '../feature';
-import { standingOf } from './entitlements';
+import { membershipRecordOf } from './entitlements';
 import { memberRoutes, staffMembershipRoutes } from './routes';
 
 export const membership: ServerFeature = {
@@ -7,5 +7,5 @@ export const membership: ServerFeature = {
     memberRoutes(api, context);
     staffMembershipRoutes(api, context);
   },
-  dataOf: async (db, userId) => ({ membership: await standingOf(db, userId) }),
+  dataOf: async (db, userId) => ({ membership: await membershipRecordOf(db, userId) }),
 };

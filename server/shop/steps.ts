@@ -8,10 +8,10 @@ import {
   takesLatePayment,
   type OrderStatus,
 } from '@/src/domain/shop/orderSteps';
-import { lockUser } from '../auth/users';
 import { transaction, type Transaction } from '../database/pool';
 import { refusal } from '../http/refusal';
 import { redeem } from '../membership/redeem';
+import { forgetDetails } from '../staff/actions';
 import { eventNow, lockOrder, ordersOf, overdueOrderIds, updateOrder } from './orders';
 import { retakeStock, returnStock } from './stock';
 
@@ -22,14 +22,19 @@ export function changeOrder(pool: Pool, id: string, change: OrderChange): Promis
   return transaction(pool, async (tx) => change(tx, await lockOrder(tx, id)));
 }
 
-/** A deleted account's order keeps its recipient only while goods are owed, and an invoice only if issued. */
-function anonymous(order: StaffOrder): StaffOrder {
-  const { invoice, invoiceNumber, recipient } = order;
-  return {
-    ...order,
-    recipient: stepsFrom(order).length > 0 ? recipient : null,
-    invoice: invoice && invoiceNumber ? { ...invoice, email: '' } : null,
-  };
+/**
+ * A deleted account's order keeps its invoice only if issued. The recipient, the parcel's number and the
+ * staff's notes can all identify the person, and stay only while goods are owed.
+ */
+async function storeAnonymously(tx: Transaction, order: StaffOrder): Promise<StaffOrder> {
+  const invoice = order.invoice && order.invoiceNumber ? { ...order.invoice, email: '' } : null;
+  if (stepsFrom(order).length > 0) return updateOrder(tx, { ...order, invoice });
+
+  await forgetDetails(tx, order.id);
+  const trackingEvents = order.trackingEvents.flatMap((event) =>
+    event.kind === 'note' ? [] : { ...event, text: '' },
+  );
+  return updateOrder(tx, { ...order, invoice, recipient: null, shipment: null, trackingEvents });
 }
 
 function moved(order: StaffOrder, status: OrderStatus, event = eventNow(status)): StaffOrder {
@@ -48,7 +53,7 @@ export async function moveOrder(
   const next = moved(order, status, event);
   if (status === 'cancelled') await returnStock(tx, items);
   if (status === 'paid' && term && customer) await redeem(tx, { id, userId: customer.id, ...term });
-  return updateOrder(tx, customer ? next : anonymous(next));
+  return customer ? updateOrder(tx, next) : storeAnonymously(tx, next);
 }
 
 export async function settleOrder(tx: Transaction, order: StaffOrder): Promise<StaffOrder> {
@@ -94,13 +99,12 @@ export async function lapseOverdueOrders(pool: Pool): Promise<void> {
 
 /** Before an account is deleted: its unpaid orders are cancelled, and the others lose what names the person. */
 export async function forgetCustomer(tx: Transaction, userId: string): Promise<void> {
-  await lockUser(tx, userId);
   const orders = await ordersOf(tx, userId);
   await returnStock(
     tx,
     orders.flatMap(({ status, items }) => (status === 'pending' ? items : [])),
   );
   for (const order of orders) {
-    await updateOrder(tx, anonymous(order.status === 'pending' ? moved(order, 'cancelled') : order));
+    await storeAnonymously(tx, order.status === 'pending' ? moved(order, 'cancelled') : order);
   }
 }

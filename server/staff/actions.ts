@@ -26,6 +26,17 @@ export async function forgetSubject(db: Db, subjectId: string): Promise<void> {
   await db.query(`update staff_actions set subject = '', detail = '' where subject_id = $1`, [subjectId]);
 }
 
+/** Blanks what staff typed about a subject. */
+export async function forgetDetails(db: Db, subjectId: string): Promise<void> {
+  await db.query(`update staff_actions set detail = '' where subject_id = $1`, [subjectId]);
+}
+
+export function actionsOn(db: Db, subjectId: string): Promise<object[]> {
+  return queryAll(db, 'select action, detail, at from staff_actions where subject_id = $1 order by id', [
+    subjectId,
+  ]);
+}
+
 export async function listActions(
   db: Db,
   { search, cursor, subjectId }: Received<'GET /staff/actions'>['query'],

@@ -1,7 +1,7 @@
 import { rowKinds } from '@/src/domain/sync/kinds';
 import type { ServerFeature } from '../feature';
 import { eraseExpired } from './erase';
-import { dropCounter } from './journal';
+import { dropCounter, editsOf } from './journal';
 import { syncRoutes } from './routes';
 import { findAllRows, findImagesInUse } from './rows';
 
@@ -14,6 +14,9 @@ export const sync: ServerFeature = {
     const rows = await findAllRows(db, userId);
     const ofKind = (wanted: string): object[] =>
       rows.flatMap(({ kind, fields, ...row }) => (kind === wanted ? [{ ...fields, ...row }] : []));
-    return Object.fromEntries(rowKinds.map((kind) => [`${kind}s`, ofKind(kind)]));
+    return {
+      ...Object.fromEntries(rowKinds.map((kind) => [`${kind}s`, ofKind(kind)])),
+      edits: await editsOf(db, userId),
+    };
   },
 };

@@ -81,6 +81,14 @@ export async function contestedAmong(
   return rows.map(({ id }) => id);
 }
 
+/** The user's edits, which hold the values that later ones replaced. Those of erased rows are gone. */
+export async function editsOf(db: Db, userId: string): Promise<Edit[]> {
+  const sql = 'select content from sync_journal where user_id = $1 and content is not null order by version';
+  return (await queryAll<{ content: Buffer }>(db, sql, [userId])).map(({ content }) =>
+    JSON.parse(content.toString()),
+  );
+}
+
 /** Waits for a push that is under way, which would deadlock with the deletion of its user. */
 export async function dropCounter(tx: Transaction, userId: string): Promise<void> {
   await tx.query('delete from sync_counters where user_id = $1', [userId]);

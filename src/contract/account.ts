@@ -4,6 +4,7 @@ import { challengeSchema, phoneEntrySchema, proofSchema, userSchema } from './au
 import { doneSchema, idSchema, textSchema } from './common';
 import type { EndpointTable } from './endpoint';
 import { imageRefSchema } from './images';
+import { supportMessageSchema } from './support';
 
 export const nicknameFormSchema = z.object({
   /** One line with something to see in it, which cannot turn the text around it backwards. */
@@ -27,6 +28,7 @@ export type OwnCodePurpose = z.infer<typeof ownCodePurposeSchema>;
 const userDataSchema = z.looseObject({
   profile: userSchema,
   images: z.array(z.looseObject({ id: idSchema })),
+  supportMessages: z.array(supportMessageSchema).optional(),
 });
 export type UserData = z.infer<typeof userDataSchema>;
 

@@ -2,6 +2,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import { atom, createStore } from 'jotai/vanilla';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { serveApi } from '@/test/support/api';
+import { answer, ask } from '@/test/support/community';
 import { memoryAdapters } from '@/test/support/coreAdapters';
 import { asDataUri, makePicture, nodeImagesAdapters, uploadPicture } from '@/test/support/images';
 import { freshPhone } from '@/test/support/phones';
@@ -141,6 +142,17 @@ describe('the archive', () => {
     await shareArchive((await signInAndWork()).account, vi.fn(), limits);
     expect(disk.shared.map(({ content }) => Object.keys(unzipSync(content)).length)).toEqual(counts);
     expect(disk.shared[1].title).toMatch(/^Ziwu data \d{4}-\d\d-\d\d \(2\)$/);
+  });
+
+  test('holds the pictures that support has sent', async () => {
+    const { disk, signInAndWork } = await start();
+    const { account, elsewhere } = await signInAndWork();
+    const agent = await api.signIn({ staff: true });
+    const image = await uploadPicture(agent);
+    await ask(elsewhere);
+    await answer(agent, elsewhere, { image });
+    await shareArchive(account, vi.fn());
+    expect(Object.keys(unzipSync(disk.shared[0].content))).toContain(`pictures/${image.id}.jpg`);
   });
 
   test('counts a picture that the server has lost', async () => {

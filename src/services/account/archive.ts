@@ -41,7 +41,8 @@ async function sourcesOf(account: Account): Promise<Source[]> {
   const server = await api.send<Partial<UserData>>({ url: '/me/data' }, GATHERING_LIMIT_MS);
   // A Wi-Fi sign-in page answers every address with 200.
   if (!server.images) throw new CodedError('common.offline');
-  const pictureIds = new Set([...(await images.idsOnDevice()), ...server.images.map(({ id }) => id)]);
+  const onServer = [...server.images, ...(server.supportMessages?.flatMap(({ image }) => image ?? []) ?? [])];
+  const pictureIds = new Set([...(await images.idsOnDevice()), ...onServer.map(({ id }) => id)]);
   const guide = Object.values(translator.t('download.readme', { ns: 'account', returnObjects: true }));
   return [
     textSource('README.txt', guide.join('\n\n')),
