@@ -21,11 +21,11 @@ const TALL_FROM = 780;
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation(['auth', 'common']);
   const { session, chooseLanguage } = useServices();
-  const expired = useAtomValue(session.expiredAtom);
+  const ending = useAtomValue(session.endingAtom);
   const language = useLanguage();
   const choose = useAction(chooseLanguage);
   const [introduced, setIntroduced] = useSetting(introducedSetting);
-  const signingIn = introduced || expired;
+  const signingIn = introduced || ending !== null;
   const tall = useWindowDimensions().height >= TALL_FROM;
 
   return (
@@ -33,7 +33,7 @@ export function SignInScreen(): ReactNode {
       <View className="w-full max-w-[400px] grow gap-4 self-center">
         <View className="grow justify-center gap-4 pb-4 pt-8">
           {(signingIn || tall) && <Masthead />}
-          {expired && <Notice tone="warning" text={t('expired')} />}
+          {ending && <Notice tone="warning" text={t(ending)} />}
           {signingIn ? (
             <NumberProof
               hint={t('new_number')}

@@ -30,6 +30,11 @@ export async function findCaller(db: Db, token: string): Promise<Caller | undefi
   return session;
 }
 
+export async function isOfDeletedUser(db: Db, token: string): Promise<boolean> {
+  const sql = 'select from sessions where token_hash = $1 and user_id is null';
+  return (await db.query(sql, [hashOf(token)])).rowCount === 1;
+}
+
 export function sessionsOf(db: Db, userId: string): Promise<object[]> {
   return queryAll(
     db,

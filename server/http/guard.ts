@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import type { Access } from '@/src/contract/endpoint';
-import { findCaller, type Caller } from '../auth/sessions';
+import { findCaller, isOfDeletedUser, type Caller } from '../auth/sessions';
 import type { Db } from '../database/pool';
 import { refusal } from './refusal';
 
@@ -21,8 +21,10 @@ export function guardRoutes(api: FastifyInstance, db: Db): void {
     const { access } = request.routeOptions.config;
     if (access === 'public') return;
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const caller = token && (await findCaller(db, token));
-    if (!caller) throw refusal('common.signed_out');
+    if (!token) throw refusal('common.signed_out');
+    const caller = await findCaller(db, token);
+    if (!caller)
+      throw refusal('common.signed_out', (await isOfDeletedUser(db, token)) ? { reason: 'deleted' } : {});
     if (access === 'staff' && !caller.staff) throw refusal('common.forbidden');
     request.caller = caller;
   });

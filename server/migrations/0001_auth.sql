@@ -9,7 +9,8 @@ create table users (
 
 create table sessions (
   id uuid primary key default gen_random_uuid(),
-  user_id uuid not null references users on delete cascade,
+  -- Null once the user is deleted, so that their devices can be told to erase their copies.
+  user_id uuid references users on delete set null,
   token_hash bytea not null unique,
   created_at timestamptz not null default now(),
   used_at timestamptz not null default now()

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import type { Challenge, Proof } from '@/src/contract/auth';
-import { removeFromDevice } from '@/src/services/account/removal';
 import { useUnsavedDrafts } from '../survey/useUnsavedDrafts';
 import { useSyncStatus } from '../sync/useSyncStatus';
 import { useAction, type Action } from '../useAction';
@@ -54,7 +53,7 @@ export function useRemoveFromDevice(): Action<[]> {
       destructive: true,
     });
     if (!confirmed) return;
-    await removeFromDevice(session, account);
+    await session.erase(account);
     toast.success(t('remove.done'));
   });
 }
@@ -70,7 +69,7 @@ export function useDeletion(): { sendCode(): Promise<Challenge>; confirm(proof: 
     async confirm(body) {
       await account.api.call('POST /me/deletion', { body });
       // The form is gone by the time this ends, so it could not show a failure.
-      await removeFromDevice(session, account).then(() => toast.success(t('delete.done')), toast.error);
+      await session.erase(account).then(() => toast.success(t('delete.done')), toast.error);
     },
   };
 }

@@ -1,6 +1,7 @@
 import { strFromU8, unzipSync } from 'fflate';
 import { atom, createStore } from 'jotai/vanilla';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { ownProof } from '@/test/support/account';
 import { serveApi } from '@/test/support/api';
 import { answer, ask } from '@/test/support/community';
 import { memoryAdapters } from '@/test/support/coreAdapters';
@@ -15,7 +16,6 @@ import { createProfiles } from '../rtk/profiles';
 import { createSavedValues } from '../storage/savedValues';
 import { syncAdapters } from '../sync/adapters';
 import { shareArchive } from './archive';
-import { removeFromDevice } from './removal';
 import { clearCaches, measureSpace } from './space';
 
 const api = serveApi();
@@ -73,7 +73,7 @@ describe('removing data from a device', () => {
     const earlierSecrets = [...disk.secrets.items.keys()];
     const { account } = await signInAndWork();
 
-    await removeFromDevice(session, account);
+    await session.erase(account);
     expect(tracesOf(account)).toEqual([]);
     expect([...disk.secrets.items.keys()]).toEqual(earlierSecrets);
     expect(tracesOf(earlier.account).join()).toMatch(/Unsent.*\.original/);
@@ -88,7 +88,7 @@ describe('removing data from a device', () => {
     );
 
     const slow = account.files.write(`${account.prefix}books/slow`, 'text');
-    await removeFromDevice(session, account);
+    await session.erase(account);
     await slow;
     await account.store.create('project', aProject());
     await account.saved.set({ key: 'late', initial: 0 }, 1);
@@ -96,11 +96,31 @@ describe('removing data from a device', () => {
     expect(tracesOf(account)).toEqual([]);
   });
 
+  test('follows by itself when the account was deleted elsewhere', async () => {
+    const { disk, session, signInAndWork, tracesOf } = await start();
+    const { account, elsewhere } = await signInAndWork();
+    await elsewhere.call('POST /me/deletion', { body: await ownProof(api, elsewhere, 'delete_account') });
+
+    await Promise.allSettled([account.api.call('GET /me', {}), account.api.call('GET /me', {})]);
+    await expect.poll(() => account.state.get(session.endingAtom)).toBe('deleted');
+    expect([tracesOf(account), disk.secrets.items.size]).toEqual([[], 0]);
+  });
+
+  test('does not follow when the token is merely unknown', async () => {
+    const { session, signInAndWork, tracesOf } = await start();
+    const { account } = await signInAndWork();
+    await api.pool.query('delete from sessions where user_id = $1', [account.userId]);
+
+    await expect(account.api.call('GET /me', {})).rejects.toThrow('common.signed_out');
+    expect(account.state.get(session.endingAtom)).toBe('expired');
+    expect(tracesOf(account).join()).toContain('Unsent');
+  });
+
   test('goes on at the next start when it was cut short', async () => {
     const { disk, session, signInAndWork, tracesOf } = await start();
     const { account } = await signInAndWork();
     vi.spyOn(disk.files, 'remove').mockRejectedValueOnce(new Error('Killed'));
-    await expect(removeFromDevice(session, account)).rejects.toThrow('Killed');
+    await expect(session.erase(account)).rejects.toThrow('Killed');
     await start(disk);
     expect(tracesOf(account)).toEqual([]);
   });

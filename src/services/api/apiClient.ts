@@ -14,7 +14,7 @@ export interface ApiClient {
 
 export interface Credentials {
   token: string;
-  onRefused(): void;
+  onRefused(error: CodedError): void;
 }
 
 function errorOf({ status, data }: AxiosResponse<Partial<ErrorBody> | null>): CodedError {
@@ -46,7 +46,7 @@ export function createApiClient(origin: string, credentials?: Credentials): ApiC
       .finally(() => clearTimeout(timer));
     if (response.status === 200) return response.data;
     const error = errorOf(response);
-    if (error.code === 'common.signed_out') credentials?.onRefused();
+    if (error.code === 'common.signed_out') credentials?.onRefused(error);
     throw error;
   }
 

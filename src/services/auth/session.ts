@@ -1,27 +1,31 @@
 import { atom, type Atom } from 'jotai/vanilla';
 import type { Challenge, PhoneEntry, Proof, User } from '@/src/contract/auth';
+import type { CodedError } from '@/src/domain/errors';
 import { createApiClient } from '../api/apiClient';
 import type { AccountCore, AppCore } from '../core';
 import type { Account } from '../features';
 import { takeTurns } from '../inTurn';
 import { nowAndWhenBack } from '../presence/whenBack';
+import { profilesSlot } from '../rtk/slots';
 import type { Slot } from '../storage/savedValues';
 import type { Tabs } from '../sync/tabs';
 import { openAccountCore } from './account';
 import { erasingSetting, finishErasing } from './erasing';
 
+type Ending = 'expired' | 'deleted' | null;
+
 export interface Session {
   accountAtom: Atom<Account | null>;
-  /** True when the server ended the last sign-in. */
-  expiredAtom: Atom<boolean>;
+  /** Why the server ended the last sign-in, if it did. */
+  endingAtom: Atom<Ending>;
   /** Reopens the last sign-in, with no network. */
   resume(): Promise<void>;
   requestCode(entry: PhoneEntry): Promise<Challenge>;
   signIn(proof: Proof): Promise<void>;
   /** Drops the token. The user's data stays on the device, closed to other accounts. */
   signOut(): Promise<void>;
-  /** Signs out, and removes the account's keys and files from this device. */
-  erase(account: AccountCore): Promise<void>;
+  /** Signs out, and leaves nothing of the account on this device. */
+  erase(account: Account): Promise<void>;
 }
 
 const signedInUser: Slot<User | null> = { key: 'auth.user', initial: null };
@@ -35,25 +39,44 @@ export function createSession(
   const { state, settings, secrets } = app;
   const publicApi = createApiClient(app.apiOrigin);
   const accountAtom = atom<Account | null>(null);
-  const expiredAtom = atom(false);
+  const endingAtom = atom<Ending>(null);
   const inTurn = takeTurns();
   let lifetime = new AbortController();
 
-  function close(expired: boolean): void {
+  function close(ending: Ending): void {
     lifetime.abort();
-    state.set(expiredAtom, expired);
+    state.set(endingAtom, ending);
     state.set(accountAtom, null);
   }
 
-  async function leave(userId: string, expired: boolean): Promise<void> {
-    close(expired);
+  async function leave(userId: string, ending: Ending): Promise<void> {
+    close(ending);
     await Promise.all([secrets.remove(tokenKey(userId)), settings.set(signedInUser, null)]);
   }
 
   async function signOutOf({ userId, api }: AccountCore): Promise<void> {
-    await leave(userId, false);
+    await leave(userId, null);
     // Signing out works offline too: the forgotten token then runs out by itself.
     api.call('DELETE /auth/session', {}).catch(() => undefined);
+  }
+
+  async function erase(account: Account): Promise<void> {
+    try {
+      // The keychain cannot be listed, so passwords go while the profiles that name them are still here.
+      for (const profile of account.saved.get(profilesSlot)) await account.rtk.profiles.remove(profile);
+    } finally {
+      await Promise.all([account.seal(), signOutOf(account)]);
+      await settings.set(erasingSetting, account.prefix);
+      await finishErasing(app);
+    }
+  }
+
+  /** Work is kept for the next sign-in, unless the account is gone and no one could open it again. */
+  async function obeyRefusal(account: Account, { values }: CodedError): Promise<void> {
+    if (account.closed.aborted) return;
+    if (values.reason !== 'deleted') return leave(account.userId, 'expired');
+    await inTurn(async () => account.closed.aborted || erase(account));
+    state.set(endingAtom, 'deleted');
   }
 
   /** A browser tab that signs out may be erasing, so the others stop writing and follow it. */
@@ -61,7 +84,7 @@ export function createSession(
     tabs.watch(async (keys) => {
       await settings.reread(keys.filter((key) => key.endsWith(signedInUser.key)));
       if (closed.aborted || settings.get(signedInUser)?.id === userId) return;
-      close(false);
+      close(null);
       await seal();
     }, closed);
   }
@@ -69,10 +92,8 @@ export function createSession(
   async function enter(user: User, token: string): Promise<void> {
     lifetime.abort();
     const { signal } = (lifetime = new AbortController());
-    const onRefused = (): void => {
-      // Should the dead token fail to be removed, the next start is refused in the same way.
-      if (!signal.aborted) leave(user.id, true).catch(() => undefined);
-    };
+    // Should the dead token fail to be removed, the next start is refused in the same way.
+    const onRefused = (error: CodedError): void => void obeyRefusal(account, error).catch(() => undefined);
     const account = addFeatures(await openAccountCore(app, user, { token, onRefused }, signal));
     state.set(accountAtom, account);
     followOtherTabs(account);
@@ -90,7 +111,7 @@ export function createSession(
 
   return {
     accountAtom,
-    expiredAtom,
+    endingAtom,
     async resume() {
       await finishErasing(app);
       const user = settings.get(signedInUser);
@@ -109,11 +130,6 @@ export function createSession(
       const account = state.get(accountAtom);
       if (account) await signOutOf(account);
     },
-    erase: (account) =>
-      inTurn(async () => {
-        await Promise.all([account.seal(), signOutOf(account)]);
-        await settings.set(erasingSetting, account.prefix);
-        await finishErasing(app);
-      }),
+    erase: (account) => inTurn(() => erase(account)),
   };
 }
