@@ -1,9 +1,10 @@
 import type { BookEdit, Chapter, Passage, StaffBook } from '@/src/contract/classics';
 import type { Page } from '@/src/contract/common';
 import type { ListQuery } from '@/src/contract/staff';
+import { fold } from '@/src/domain/classics/fold';
 import { PART_LENGTH } from '@/src/domain/classics/limits';
 import type { PartRange } from '@/src/domain/classics/passages';
-import { PAGE_LIMIT, pageOf, wordPatterns } from '../database/lists';
+import { pageOf } from '../database/lists';
 import { queryAll, queryFirst, queryOne, type Db } from '../database/pool';
 
 const COLUMNS = `id, title, category, author, edition, source, licence, member_only as "memberOnly", withdrawn,
@@ -17,15 +18,18 @@ export function findBook(db: Db, id: string): Promise<StaffBook | undefined> {
   return queryFirst(db, `select ${COLUMNS} from books where id = $1`, [id]);
 }
 
-export async function pageOfBooks(db: Db, { search, cursor }: ListQuery): Promise<Page<StaffBook>> {
+/** Words are folded, so that 葬书 finds 葬書. A library has few enough books to do that here. */
+export async function pageOfBooks(db: Db, { search = '', cursor }: ListQuery): Promise<Page<StaffBook>> {
   const rows = await queryAll<StaffBook & { serial: number }>(
     db,
-    `select serial, ${COLUMNS} from books
-     where serial > $1 and normalize(concat_ws(' ', title, author, source), nfkc) ilike all($2)
-     order by serial ${PAGE_LIMIT}`,
-    [cursor ?? 0, wordPatterns(search)],
+    `select serial, ${COLUMNS} from books where serial > $1 order by serial`,
+    [cursor ?? 0],
   );
-  return pageOf(rows, ({ serial }) => serial);
+  const words = search.split(/\s+/).map(fold);
+  const matches = rows.filter(({ title, author, source }) =>
+    words.every((word) => fold(title + author + source).includes(word)),
+  );
+  return pageOf(matches, ({ serial }) => serial);
 }
 
 export function editBook(db: Db, id: string, edit: BookEdit): Promise<StaffBook> {

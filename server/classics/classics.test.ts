@@ -131,9 +131,11 @@ test('only staff withdraw a book, it is logged, and a restart does not bring it 
   expect((await catalogue()).map(({ id }) => id)).not.toContain(book.id);
   expect(await waysInto(reader, book)).toEqual([404, 404, 404]);
   expect((await search(reader, '乾刚坤柔')).body.books).toEqual([]);
-  expect((await staff.call('GET /staff/books', { query: { search: '雜卦' } })).body.items).toEqual([
-    edit.body,
-  ]);
+  for (const words of ['雜卦', '杂卦']) {
+    expect((await staff.call('GET /staff/books', { query: { search: words } })).body.items).toEqual([
+      edit.body,
+    ]);
+  }
   expect((await staff.call('GET /staff/actions')).body.items).toMatchObject([
     { action: 'classics.withdrawn' },
   ]);

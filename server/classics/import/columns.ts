@@ -1,5 +1,5 @@
 import { lengthOf } from '@/src/domain/text/limits';
-import { inferKinds } from './kinds';
+import { inferKinds, markCommentsOnVerse } from './kinds';
 import { mainText, type Paragraph, type Run } from './manuscript';
 
 /** One line of a mandoku file, which is one printed column. A blank one has no runs. */
@@ -105,7 +105,7 @@ export function paragraphsOf(columns: Column[]): Paragraph[] {
   if (isFacsimile(columns)) return facsimileParagraphs(columns);
   const marksHeadings = columns.some(({ starred }) => starred);
   return inferKinds(
-    gather(columns, ({ indent }) => indent === 0),
+    markCommentsOnVerse(gather(columns, ({ indent }) => indent === 0)),
     (each) => !marksHeadings && !SERIES_LINE.test(mainText(each)),
   );
 }

@@ -8,6 +8,7 @@ import { fold } from '@/src/domain/classics/fold';
 import { BOOK_LENGTH } from '@/src/domain/classics/limits';
 import type { AdminCommand } from '../../feature';
 import { bookIdFor, shelveBooks, type NewBook, type Shelved } from '../shelving';
+import { startingBooks } from '../startingBooks';
 import { findSources, readSource, type Source } from './sources';
 import { typeset } from './typeset';
 
@@ -58,6 +59,9 @@ export async function importBooks(
 ): Promise<Shelved[]> {
   if (sources.length > 1 && (options.id || options.stated?.title)) {
     throw new Error(`--title and --id are for one book, and there are ${sources.length} here.`);
+  }
+  if (startingBooks().some(({ id }) => id === options.id)) {
+    throw new Error('Each start restores a starting book. Import yours without --id, and withdraw that one.');
   }
   const books: NewBook[] = [];
   for (const source of sources) {

@@ -144,3 +144,31 @@ test('importing again changes only what differs or is asked for', async () => {
     memberOnly: false,
   });
 });
+
+describe('a transcription that indents every paragraph alike', () => {
+  const STANZA = '雲行雨施品物流萬國得咸寧';
+  const REMARKS = ['此言天道運行而萬物各得其生之理', '舊說曰首出庶物則天下皆安'];
+  async function kindsOf(paragraphs) {
+    const text = `#+PROPERTY: ID KR9z0002\n${paragraphs.map((words) => `¶\n\u3000\u3000${words}¶\n`).join('')}`;
+    return (await imported({ 'poem/KR9z0002_001.txt': text })).passages.map(({ kind }) => kind);
+  }
+  const nineTimes = (...items) => Array(9).fill(items).flat();
+
+  test('has the prose between its stanzas as commentary', async () => {
+    expect(await kindsOf(nineTimes(STANZA, ...REMARKS))).toEqual(
+      nineTimes('text', 'commentary', 'commentary'),
+    );
+  });
+
+  test.each([
+    ['a poem with an afterword', [...nineTimes(STANZA), ...REMARKS]],
+    ['prose that quotes a couplet', [STANZA, ...nineTimes(...REMARKS)]],
+  ])('has no commentary if it is %s', async (_, paragraphs) => {
+    expect(await kindsOf(paragraphs)).toEqual(paragraphs.map(() => 'text'));
+  });
+});
+
+test('a starting book cannot be replaced, since the next start would undo it', async () => {
+  const [{ id }] = await listBooks(api.pool);
+  await expect(run({ 'mine.txt': FIRST }, '--id', id)).rejects.toThrow('without --id');
+});

@@ -1,3 +1,4 @@
+import { notLoaded } from '@/src/domain/errors';
 import type { AccountCore } from '../core';
 import type { Library } from './library';
 import type { Speech } from './speech';
@@ -16,7 +17,7 @@ export function createClassicsService(account: AccountCore, adapters: ClassicsAd
   return {
     ...adapters,
     async library() {
-      const { openLibrary } = await import('./library');
+      const { openLibrary } = await import('./library').catch(notLoaded);
       return (library ??= openLibrary(account));
     },
   };
