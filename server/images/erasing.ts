@@ -19,7 +19,7 @@ function review(
     for (const feature of features) {
       for (const id of (await feature.imagesInUse?.(tx, ids)) ?? []) unused.delete(id);
     }
-    for (const id of unused) await removeFiles(config.IMAGE_FOLDER, id);
+    await Promise.all([...unused].map((id) => removeFiles(config.IMAGE_FOLDER, id)));
     await deleteImages(tx, [...unused]);
     await reviewTomorrow(tx, ids);
     return ids.length;

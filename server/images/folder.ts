@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rename, stat, unlink, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { ImageSize } from '@/src/contract/images';
 
@@ -39,7 +39,7 @@ export async function hasFiles(folder: string, id: string): Promise<boolean> {
 }
 
 export async function removeFiles(folder: string, id: string): Promise<void> {
-  await Promise.all(SIZES.map((size) => rm(pathOf(folder, id, size), { force: true })));
+  await Promise.all(SIZES.map((size) => unlink(pathOf(folder, id, size)).catch(unlessMissing)));
 }
 
 /** Removes what a crash or a full disk left half written. */
@@ -47,6 +47,6 @@ export async function removeAbandonedFiles(folder: string): Promise<void> {
   for (const name of (await readdir(path.join(folder, UNFINISHED)).catch(unlessMissing)) ?? []) {
     const draft = path.join(folder, UNFINISHED, name);
     const file = await stat(draft).catch(unlessMissing);
-    if (file && Date.now() - file.mtimeMs > ABANDONED_AFTER_MS) await rm(draft, { force: true });
+    if (file && Date.now() - file.mtimeMs > ABANDONED_AFTER_MS) await unlink(draft).catch(unlessMissing);
   }
 }

@@ -1,13 +1,5 @@
 import type { Size } from '@/src/domain/images/sizes';
-import {
-  lockName,
-  queryAll,
-  queryFirst,
-  queryIds,
-  queryOne,
-  type Db,
-  type Transaction,
-} from '../database/pool';
+import { queryAll, queryFirst, queryIds, queryOne, type Db, type Transaction } from '../database/pool';
 
 /** How long an upload may wait for the row, post or message that names it. */
 const GRACE_DAYS = 30;

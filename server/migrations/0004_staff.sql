@@ -6,6 +6,7 @@ create table staff_actions (
   subject_id text not null,
   subject text not null,
   detail text not null,
+  search_text text generated always as (lower(normalize(subject || ' ' || detail || ' ' || staff_name, nfkc))) stored,
   at timestamptz not null default now()
 );
 create index on staff_actions (subject_id, id);

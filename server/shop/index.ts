@@ -1,6 +1,6 @@
 import type { ServerFeature } from '../feature';
 import { ordersOf } from './orders';
-import { picturesOfProducts } from './products';
+import { isProductPicture, picturesOfProducts } from './products';
 import { shopperRoutes } from './routes';
 import { staffOrderRoutes, staffShopRoutes } from './staffRoutes';
 import { forgetCustomer, lapseOverdueOrders } from './steps';
@@ -12,7 +12,7 @@ export const shop: ServerFeature = {
     staffShopRoutes(api, context);
   },
   tidy: ({ pool }) => lapseOverdueOrders(pool),
-  showsImage: async (db, imageId) => (await picturesOfProducts(db, [imageId])).length > 0,
+  showsImage: isProductPicture,
   imagesInUse: picturesOfProducts,
   dataOf: async (db, userId) => ({ orders: await ordersOf(db, userId) }),
   forget: forgetCustomer,

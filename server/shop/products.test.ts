@@ -84,6 +84,7 @@ test("a product shows the staff's pictures to everyone, and cannot take a user's
   const picture = await uploadPicture(staff);
   expect(await sees(picture)).toBe(false);
   const product = await addProduct(staff, { images: [picture] });
+  await staff.call('DELETE /images/:id', { params: picture });
   expect(await sees(picture)).toBe(true);
 
   const colleague = await api.signIn({ staff: true });

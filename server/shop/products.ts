@@ -55,11 +55,16 @@ export function storeProduct(db: Db, id: string, fields: ProductFields): Promise
   );
 }
 
+export async function isProductPicture(db: Db, id: string): Promise<boolean> {
+  return (
+    (await db.query('select from products where images @> $1', [JSON.stringify([{ id }])])).rowCount !== 0
+  );
+}
+
 export function picturesOfProducts(db: Db, imageIds: string[]): Promise<string[]> {
   return queryIds(
     db,
-    `select wanted as id from unnest($1::text[]) wanted
-     where exists (select from products where images @> jsonb_build_array(jsonb_build_object('id', wanted)))`,
+    `select image ->> 'id' as id from products, jsonb_array_elements(images) image where image ->> 'id' = any($1)`,
     [imageIds],
   );
 }

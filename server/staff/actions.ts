@@ -23,7 +23,10 @@ export async function logAction(db: Db, staffId: string, deed: Deed): Promise<vo
 
 /** Blanks what the log says of a deleted user. That staff acted, and when, stays. */
 export async function forgetSubject(db: Db, subjectId: string): Promise<void> {
-  await db.query(`update staff_actions set subject = '', detail = '' where subject_id = $1`, [subjectId]);
+  await db.query(
+    `update staff_actions set subject_id = '', subject = '', detail = '' where subject_id = $1`,
+    [subjectId],
+  );
 }
 
 /** Blanks what staff typed about a subject. */
@@ -46,7 +49,7 @@ export async function listActions(
     `select a.id, action, subject, detail, staff_name as "staffName", u.phone as "staffPhone", at
      from staff_actions a left join users u on u.id = a.staff_id
      where ($1::bigint is null or a.id < $1) and ($2::text is null or subject_id = $2)
-       and normalize(concat_ws(' ', subject, detail, staff_name, u.phone), nfkc) ilike all($3)
+       and concat_ws(' ', search_text, u.phone) like all(lower($3)::text[])
      order by a.id desc ${PAGE_LIMIT}`,
     [cursor, subjectId, wordPatterns(search)],
   );
