@@ -146,7 +146,8 @@ test("a deleted account's report stays in review without its note, and no longer
   await rule(staff, post, 'restore');
   await deleteAccount(author);
   expect(await statusFor(staff, post)).toBeUndefined();
-  expect(await logOf(author)).toMatchObject([{ subject: '', detail: '' }]);
+  const [logged] = (await staff.call('GET /staff/actions')).body.items;
+  expect(logged).toMatchObject({ action: expect.stringMatching(/^community/), subject: '', detail: '' });
 });
 
 test('reports are limited by the hour', async () => {

@@ -46,11 +46,13 @@ export async function listActions(
 ): Promise<Page<StaffAction>> {
   const rows = await queryAll<StaffAction>(
     db,
-    `select a.id, action, subject, detail, staff_name as "staffName", u.phone as "staffPhone", at
-     from staff_actions a left join users u on u.id = a.staff_id
-     where ($1::bigint is null or a.id < $1) and ($2::text is null or subject_id = $2)
-       and concat_ws(' ', search_text, u.phone) like all(lower($3)::text[])
-     order by a.id desc ${PAGE_LIMIT}`,
+    `select id, action, subject, detail, at, staff_name as "staffName",
+       (select phone from users where id = staff_id) as "staffPhone"
+     from staff_actions
+     where ($1::bigint is null or id < $1) and ($2::text is null or subject_id = $2)
+       and (search_text like all(lower($3)::text[])
+         or staff_id in (select id from users where phone like all($3::text[])))
+     order by id desc ${PAGE_LIMIT}`,
     [cursor, subjectId, wordPatterns(search)],
   );
   return pageOf(rows, ({ id }) => id);
