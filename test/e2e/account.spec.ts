@@ -155,8 +155,14 @@ test.describe('Me', { tag: '@people' }, () => {
     expect(await storedForUsers(page)).toEqual([]);
   });
 
-  test('deleting the account takes a code, and the number then starts afresh', async ({ page }) => {
+  test('deleting the account takes a code and empties each device, and the number starts afresh', async ({
+    page,
+    newDevice,
+  }) => {
     const phone = await signIn(page);
+    const tablet = await newDevice();
+    await signIn(tablet, phone);
+    await tablet.goto('about:blank');
     await addRow(page, 'project', aProject({ name: 'East wing' }));
     await addPicture(page);
     await openFromMe(page, /^My data/, 'Delete account');
@@ -165,6 +171,10 @@ test.describe('Me', { tag: '@people' }, () => {
     await expect(shown(page, 'Your account has been deleted')).toBeVisible();
     await expect(shown(page, 'Please sign in again')).toHaveCount(0);
     expect(await storedForUsers(page)).toEqual([]);
+
+    await tablet.goto('/');
+    await expect(shown(tablet, /^The account was deleted/)).toBeVisible();
+    expect(await storedForUsers(tablet)).toEqual([]);
 
     await signIn(page, phone);
     await tab(page, 'Projects').click();
