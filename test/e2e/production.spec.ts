@@ -6,6 +6,7 @@ import { buildProduction } from '../support/webBuild';
 import { button, expect, figure, shown, signIn, tab, test } from './support/app';
 import { emulateOrientation, headline } from './support/compass';
 import { download } from './support/export';
+import { chooseFile, pdfFile } from './support/floorplan';
 import { createBuilding, createProject, openBuilding } from './support/projects';
 import { settleOrder, WIDE } from './support/shop';
 
@@ -70,17 +71,33 @@ test.describe('the production entries alone', { tag: '@production' }, () => {
     );
   });
 
+  test('the calendar and the PDF reader survive tree shaking', async ({ page }) => {
+    await enter(page);
+    await createProject(page);
+    await createBuilding(page);
+    await page.goto(`${server.url}/floor-plans`);
+    await chooseFile(page, pdfFile(['1 0 0 rg 0 0 800 400 re f', '']));
+    await button(page, 'Use this page').click();
+    await expect(button(page, 'Front wall')).toBeVisible();
+
+    await page.goto(`${server.url}/dates`);
+    await expect(shown(page, /甲[子寅辰午申戌]/).first()).toBeVisible();
+  });
+
   test('a membership unlocks once staff settle it', async ({ page, newDevice }) => {
     const staff = await server.signIn();
     await deployment.admin('grant-staff', staff.user.phone);
     const plan = { tier: 'vip', days: 30, priceCents: 3000, onSale: true };
     await staff.call('PUT /staff/plans/:id', { params: { id: randomUUID() }, body: plan });
+    await staff.call('PUT /staff/payment-terms', {
+      body: { instructions: 'By transfer', payWithinHours: 48 },
+    });
 
     const phone = await enter(page);
     await tab(page, 'Me').click();
     await button(page, /^Membership/).click();
     await button(page, 'Buy VIP · ¥30').click();
-    await expect(figure(page, 'How to pay')).toBeVisible();
+    await expect(figure(page, 'How to pay')).toContainText('By transfer');
     await expect(figure(page, 'Your membership')).toContainText('for free');
 
     const office = await newDevice({ ...WIDE, baseURL: server.url });
