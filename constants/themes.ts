@@ -3,7 +3,6 @@ import palettes from './palettes.json';
 export type Preset = keyof typeof palettes;
 export type Scheme = 'light' | 'dark';
 export type Palette = (typeof palettes)[Preset][Scheme];
-export type ColourRole = keyof Palette;
 
 /** Screens are laid out for text of up to twice its size. */
 export const LARGEST_TEXT_SCALE = 2;

@@ -1,11 +1,15 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import glyphs from '@/assets/fonts/ZiwuIcons.json';
 import { useTheme } from '@/src/hooks/useTheme';
 import type { Ink } from './Text';
 import { tones, type Tone } from './tones';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+/** Only the Ionicons in use ship. For another, write its name and run `npm run icons`. */
+export type IconName = keyof typeof glyphs;
+
+const Ionicons = createIconSet(glyphs, 'ZiwuIcons', require('@/assets/fonts/ZiwuIcons.ttf'));
 
 interface IconProps {
   name: IconName;

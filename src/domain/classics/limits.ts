@@ -8,7 +8,6 @@ export const categories = [
   'surveying',
   'other',
 ] as const;
-export type Category = (typeof categories)[number];
 
 /** In characters, not counting punctuation. */
 export const QUERY_LENGTH = 32;

@@ -1,4 +1,4 @@
-import type Ionicons from '@expo/vector-icons/Ionicons';
+import type glyphs from '@/assets/fonts/ZiwuIcons.json';
 import type english from '@/assets/translations/study/en.json';
 import type { Trigram } from '@/src/domain/bearings/trigrams';
 import type { Verdict } from '@/src/domain/schools/verdict';
@@ -58,7 +58,7 @@ export interface SectorFigure {
 
 export interface ReportSection {
   title: string;
-  icon: keyof typeof Ionicons.glyphMap;
+  icon: keyof typeof glyphs;
   figure?: PalaceFigure | SectorFigure;
   lines: ReportLine[];
   table?: ReportTable;

@@ -2,6 +2,6 @@ declare module 'subset-font' {
   export default function subsetFont(
     font: Buffer,
     text: string,
-    options: { targetFormat: 'sfnt'; preserveNameIds: number[]; noLayoutClosure: boolean },
+    options: { targetFormat: 'sfnt'; preserveNameIds?: number[]; noLayoutClosure?: boolean },
   ): Promise<Buffer>;
 }

@@ -13,7 +13,7 @@ const characters = [...names, wordingOf(leaning), divisionWordingOf(leaning), '0
 
 /** Cuts Noto Serif CJK Bold down to the characters of the dial and of the traditional wording. */
 async function main([source]: string[]): Promise<void> {
-  if (!source) throw new Error('Usage: npx tsx dev/compass/subsetSerif.ts NotoSerifCJKsc-Bold.otf');
+  if (!source) throw new Error('Usage: npx tsx scripts/subsetSerif.ts NotoSerifCJKsc-Bold.otf');
   const subset = await subsetFont(await readFile(source), characters, {
     targetFormat: 'sfnt',
     preserveNameIds: LICENCE_NAME_IDS,
