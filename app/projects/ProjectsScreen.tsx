@@ -6,6 +6,7 @@ import { Button } from '@/src/components/ui/Button';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { SplitView } from '@/src/components/ui/SplitView';
 import { useProjects } from '@/src/hooks/projects/useProjects';
+import { useRecentlyDeleted } from '@/src/hooks/projects/useRecentlyDeleted';
 import { useIsWide } from '@/src/hooks/useTheme';
 import { Screen } from '../navigation/Screen';
 import { useAppNavigation } from '../navigation/useAppNavigation';
@@ -16,6 +17,7 @@ export function ProjectsScreen(): ReactNode {
   const navigation = useAppNavigation();
   const wide = useIsWide();
   const projects = useProjects();
+  const { deleted } = useRecentlyDeleted();
   const [making, setMaking] = useState(false);
   const [selectedId, setSelectedId] = useState<string>();
   const selected = projects.find(({ id }) => id === selectedId) ?? projects[0];
@@ -48,7 +50,7 @@ export function ProjectsScreen(): ReactNode {
       {!selected && (
         <EmptyState icon="folder-open" title={t('empty.title')} hint={t('empty.hint')}>
           <Button icon="add" label={t('project.new')} onPress={() => setMaking(true)} />
-          {deletedLink}
+          {deleted.length > 0 && deletedLink}
         </EmptyState>
       )}
       {selected && !wide && list}

@@ -126,6 +126,8 @@ export function BearingField({
     <View className="gap-2">
       <Choices
         bare
+        tinted
+        perRow={3}
         label={t('field.way')}
         options={ways.map((option) => ({ value: option, label: t(`field.${option}`) }))}
         value={way}

@@ -17,7 +17,11 @@ export function List<Item>(props: ListProps<Item>): ReactNode {
       keyboardShouldPersistTaps="handled"
       // Keeping the position would leave a row added at the top out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
+      contentContainerStyle={{
+        paddingHorizontal: 16,
+        paddingBottom: 16,
+        flexGrow: props.data?.length ? 0 : 1,
+      }}
       {...props}
     />
   );
