@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { languages } from '@/src/services/language/languages';
 import { freshPhone } from '../support/phones';
 import { stopsOf } from '../support/tour/stops';
-import { button, expect, test } from './support/app';
+import { button, expect, shown, test } from './support/app';
 import { findLayoutFaults } from './support/layout';
 import { quickConnect } from './support/rtk';
 import { closeSheets, goTo, inLanguage, settle, signInForTour, textsIn } from './support/tour';
@@ -25,13 +25,23 @@ async function layoutFaults(page, language, { name, width, height, fontSize, who
 async function accessFaults(page, colorScheme) {
   await page.emulateMedia({ colorScheme });
   await settle(page);
-  const { violations } = await new AxeBuilder({ page })
+  // The page is never loaded again, so axe need be sent only once.
+  const axeSource = (await page.evaluate(() => 'axe' in globalThis)) ? ';' : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `in ${colorScheme}, ${id}: ${nodes[0].html} ${nodes[0].failureSummary}`);
+}
+
+async function failuresOnShow(page, language) {
+  const signs = ['Nothing here', 'This could not be opened', 'Retry'].map(
+    (text) => inLanguage(language, text).source,
+  );
+  const texts = await shown(page, new RegExp(signs.join('|'))).allTextContents();
+  return texts.map((text) => `says “${text}”`);
 }
 
 /** `inspect` adds what is wrong with the screen on show to `faults`, so that one run reports them all. */
@@ -48,12 +58,7 @@ function inspector(page, language) {
     for (const size of sizes) found.push(...(await layoutFaults(page, language, size)));
     // Each stop starts in the scheme that the last one left.
     for (const scheme of schemes.reverse()) found.push(...(await accessFaults(page, scheme)));
-    for (const label of name === '/no/such/page'
-      ? []
-      : ['Nothing here', 'This could not be opened', 'Retry']) {
-      if (await page.getByText(inLanguage(language, label)).first().isVisible())
-        found.push(`says “${label}”`);
-    }
+    if (name !== '/no/such/page') found.push(...(await failuresOnShow(page, language)));
     faults.push(...[...found, ...logged.splice(0)].map((fault) => `${name}: ${fault}`));
   }
   return { faults, inspect };
@@ -96,6 +101,8 @@ for (const language of all ? languages : ['en']) {
 
       await page.goto('/');
       await button(page, named('Skip')).waitFor();
+      // A toast slides away on a timer, and could be caught half off the screen.
+      await page.addStyleTag({ content: '[data-testid=toast] { display: none }' });
       await inspect('the introduction');
       await button(page, named('Skip')).click();
       await page.getByRole('textbox', { name: named('Phone number') }).fill(freshPhone());

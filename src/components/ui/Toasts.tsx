@@ -10,6 +10,7 @@ function drawToast({ type, text1, text2, isVisible }: ToastConfigParams<unknown>
   const failed = type === 'error';
   return (
     <View
+      testID="toast"
       role="status"
       aria-live="polite"
       className={`w-[92%] max-w-[420px] flex-row items-center gap-3 rounded-lg p-4 ${failed ? 'bg-danger' : 'bg-success'}`}
