@@ -121,7 +121,7 @@ export function CompassScreen({ navigation, route }: ScreenProps<'Compass'>): Re
           </Live>
           {!wide && dial}
           {held && <HeldStatus held={held} />}
-          <Live of={facingAtom}>
+          <Live of={facingAtom} turn={2}>
             {(facing) => <DirectionFigures facing={facing} indicative={!isTyped} />}
           </Live>
           <NorthRow compass={compass} />

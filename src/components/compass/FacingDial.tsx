@@ -15,7 +15,7 @@ export function FacingDial({ shown: { facingAtom, needleDeg }, ...body }: Facing
   return (
     <View style={{ opacity: reads ? 1 : 0.3 }}>
       <DialBody {...body} needleDeg={reads ? needleDeg : null} crossHair={reads}>
-        <Live of={facingAtom}>
+        <Live of={facingAtom} turn={1}>
           {(facing) => facing && <DialFacing design={body.design} degrees={facing.degrees} />}
         </Live>
       </DialBody>

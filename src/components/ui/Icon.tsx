@@ -1,5 +1,5 @@
 import createIconSet from '@expo/vector-icons/createIconSet';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import glyphs from '@/assets/fonts/ZiwuIcons.json';
 import { useTheme } from '@/src/hooks/useTheme';
@@ -18,10 +18,10 @@ interface IconProps {
 }
 
 /** Decoration only: the control around an icon carries the label. */
-export function Icon({ name, size = 20, ink = 'primary' }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, size = 20, ink = 'primary' }: IconProps): ReactNode {
   const { colours } = useTheme();
   return <Ionicons aria-hidden name={name} size={size} color={ink === 'white' ? 'white' : colours[ink]} />;
-}
+});
 
 interface IconDiscProps {
   name: IconName;

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { LARGEST_TEXT_SCALE } from '@/constants/themes';
 
 const variants = {
@@ -30,6 +30,8 @@ const inks = {
   white: 'text-white',
 };
 
+const styles = StyleSheet.create({ numeric: { fontVariant: ['tabular-nums'] } });
+
 export type Ink = keyof typeof inks;
 
 export interface TextProps extends NativeTextProps {
@@ -41,7 +43,7 @@ export interface TextProps extends NativeTextProps {
 }
 
 /** Size, colour and weight are props, because two classes for one property have no order. `className` is for layout. */
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   ink = 'text',
   weight,
@@ -56,7 +58,7 @@ export function Text({
       maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
       {...props}
       className={`${size} ${weights[weight ?? usualWeight]} ${inks[ink]} ${className}`}
-      style={numeric ? [{ fontVariant: ['tabular-nums'] }, style] : style}
+      style={numeric ? [styles.numeric, style] : style}
     />
   );
-}
+});
