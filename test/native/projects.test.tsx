@@ -1,7 +1,7 @@
 import { expect, jest, test } from '@jest/globals';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import gcoord from 'gcoord';
-import { Platform } from 'react-native';
+import { Modal, Platform } from 'react-native';
 import { aBuilding, aProject } from '../support/rows';
 import { aPoint, aRecord, ORIGIN } from '../support/survey';
 import { renderApp } from './support/renderApp';
@@ -51,4 +51,20 @@ test("the plan shows until the phone's map has loaded, which draws in GCJ-02 and
 
   fireEvent.press(map, { nativeEvent: { coordinate: shifted(aPoint([5, 5])) } });
   expect(await screen.findByRole('heading', { name: 'Yard' })).toBeOnTheScreen();
+});
+
+test('a sheet and the question over it close together, and on iOS neither is a modal', async () => {
+  const { open } = await renderApp();
+  await open('projects');
+  await press('New project');
+  fireEvent.changeText(await screen.findByLabelText('Project name'), 'North courtyard');
+  // `press` would wait for the handler, which waits for the answer.
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  const discard = await screen.findByRole('button', { name: 'Discard' });
+  expect(screen.UNSAFE_queryAllByType(Modal).length).toBe(Platform.OS === 'ios' ? 0 : 2);
+
+  fireEvent.press(discard);
+  await waitFor(() =>
+    expect(screen.queryAllByLabelText('Project name', { includeHiddenElements: true }).length).toBe(0),
+  );
 });
