@@ -15,7 +15,7 @@ export const staff: AppFeature<StaffParams> = {
   entries: [
     {
       place: 'me',
-      order: 90,
+      order: 5,
       icon: 'briefcase',
       label: phrase('staff', 'title'),
       hint: phrase('staff', 'hint'),

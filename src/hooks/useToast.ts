@@ -13,11 +13,10 @@ export interface Toaster {
 const SHEET_CLOSED_MS = 80;
 
 function show(toast: ToastShowParams): void {
-  setTimeout(() => {
-    Toast.show(toast);
-    // A phone's screen reader does not speak a live region that has only just appeared.
+  // A phone's screen reader does not speak a live region that has only just appeared.
+  const onShow = (): void =>
     AccessibilityInfo.announceForAccessibility([toast.text1, toast.text2].filter(Boolean).join('\n'));
-  }, SHEET_CLOSED_MS);
+  setTimeout(() => Toast.show({ ...toast, onShow }), SHEET_CLOSED_MS);
 }
 
 export function useToast(): Toaster {
