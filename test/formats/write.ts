@@ -6,18 +6,24 @@ import { testLogins } from '@/dev/auth/logins';
 import { addSamples } from '@/dev/server/samples';
 import { version } from '@/package.json';
 import { exitWith } from '@/server/exit';
+import { uploadPicture } from '@/test/support/images';
 import { aBuilding, aProject } from '@/test/support/rows';
+import { aChart, aChosenDate } from '@/test/support/study';
 import { aRecord, ORIGIN } from '@/test/support/survey';
 import { apiOf, openDevice } from '@/test/support/syncDevice';
 import { startTestServer } from '@/test/support/testServer';
 import { FIXTURES, shownBy } from './fixtures';
 
-/** Resolves to a device that holds the sample site, a conflict note, a deleted row and unsent edits. */
-async function workedDevice(api) {
+/** Resolves to a device that holds every kind of row, a deleted row and unsent edits. */
+async function workedDevice(user) {
+  const api = apiOf(user);
   const [phone, tablet] = [await openDevice(api), await openDevice(api)];
   const projectId = await phone.create('project', aProject({ name: '松岭 Pine ridge', origin: ORIGIN }));
   const buildingId = await phone.create('building', aBuilding({ projectId }));
   await phone.remove('record', await phone.create('record', aRecord({ buildingId })));
+  await phone.create('photo', { buildingId, image: await uploadPicture(user), caption: '正門', sortKey: 1 });
+  await phone.create('chart', aChart({ projectId }));
+  await phone.create('chosenDate', aChosenDate({ projectId }));
   const bookId = randomUUID();
   const passage = {
     version: '0123456789abcdef',
@@ -53,7 +59,7 @@ async function main() {
   try {
     await addSamples(server.context);
     const { phone } = testLogins.sample;
-    const device = await workedDevice(apiOf(await server.signIn({ phone })));
+    const device = await workedDevice(await server.signIn({ phone }));
     const store = { phone, keys: Object.fromEntries(device.storage.items), shown: shownBy(device) };
     await mkdir(`${FIXTURES}/${version}`, { recursive: true });
     await writeFile(`${FIXTURES}/${version}/store.json`, `${JSON.stringify(store)}\n`);
