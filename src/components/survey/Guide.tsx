@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { legsOf, type Guidance, type Target } from '@/src/domain/survey/guidance';
 import { formatCentimetres, formatMetres } from '@/src/domain/survey/units';
 import { useBearingText } from '@/src/hooks/bearings/useBearingText';
-import { useGuidance, useGuidanceValue, type LiveGuidance } from '@/src/hooks/survey/useGuidance';
+import { useGuidance, type LiveGuidance } from '@/src/hooks/survey/useGuidance';
+import { useLiveValue } from '@/src/hooks/useLiveValue';
 import { useSurveyText } from '@/src/hooks/survey/useSurveyText';
 import { useSaved } from '@/src/hooks/useSaved';
 import { toleranceSlot } from '@/src/services/survey/slots';
@@ -20,7 +21,7 @@ const roughly = (metres: number): string => `≈ ${formatMetres(metres, 1)}`;
 function OffsetFigures({ kind, live }: { kind: Target['kind']; live: LiveGuidance }): ReactNode {
   const { t } = useTranslation('survey');
   const text = useSurveyText();
-  const fixed = useGuidanceValue(live, ({ trust }) => trust === 'fixed');
+  const fixed = useLiveValue(live, ({ trust }) => trust === 'fixed');
   const format = fixed ? formatCentimetres : roughly;
   const across = ({ offsets }: Guidance): string => text.offset(legsOf(kind, offsets).across, format);
   const along = ({ offsets }: Guidance): string =>

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { movesFor, type Guidance, type Leg, type Target, type Way } from '@/src/domain/survey/guidance';
-import { useGuidanceValue, type LiveGuidance } from '@/src/hooks/survey/useGuidance';
+import type { LiveGuidance } from '@/src/hooks/survey/useGuidance';
+import { useLiveValue } from '@/src/hooks/useLiveValue';
 import { formatLength } from '../rtk/units';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -49,7 +50,7 @@ function Line({ tone, icon, children }: { tone: Tone; icon: IconName; children: 
 
 function Move({ live, of }: { live: LiveGuidance; of(guidance: Guidance): Leg }): ReactNode {
   const { t } = useTranslation('survey');
-  const way = useGuidanceValue(live, (guidance) =>
+  const way = useLiveValue(live, (guidance) =>
     of(guidance).distanceM < SMALLEST_MOVE_M ? null : of(guidance).way,
   );
   return (
@@ -66,8 +67,7 @@ function Move({ live, of }: { live: LiveGuidance; of(guidance: Guidance): Leg })
 export function Instruction({ kind, live }: { kind: Target['kind']; live: LiveGuidance }): ReactNode {
   const { t } = useTranslation('survey');
   const arrival = kind === 'axis' ? 'on_axis' : 'on_point';
-  const state =
-    useGuidanceValue(live, ({ onTarget, trust }) => (onTarget ? arrival : trust)) ?? 'no_position';
+  const state = useLiveValue(live, ({ onTarget, trust }) => (onTarget ? arrival : trust)) ?? 'no_position';
   const { fill } = tones[state === 'fixed' ? 'warning' : notes[state].tone];
   return (
     <View className={`min-h-16 items-center justify-center rounded-lg px-3 py-2 ${fill}`}>

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { toDegrees } from '@/src/domain/geodesy/angles';
 import type { Guidance } from '@/src/domain/survey/guidance';
-import { useGuidanceValue, type LiveGuidance } from '@/src/hooks/survey/useGuidance';
+import type { LiveGuidance } from '@/src/hooks/survey/useGuidance';
+import { useLiveValue } from '@/src/hooks/useLiveValue';
 
 const HALO_RADIUS = 14;
 const ARROW_TIP = 8;
@@ -22,7 +23,7 @@ interface MovedProps {
 
 /** A point that an epoch transforms, with its children centred on it. They are neither laid out nor painted again. */
 function Moved({ live, by, children }: MovedProps): ReactNode {
-  const transform = useGuidanceValue(live, by) ?? undefined;
+  const transform = useLiveValue(live, by) ?? undefined;
   return (
     <View
       className="absolute h-px w-px items-center justify-center web:will-change-transform"
@@ -36,10 +37,10 @@ function Moved({ live, by, children }: MovedProps): ReactNode {
 /** The pole, hollow unless it is fixed, and an arrow from it to the target. `gap` is the px between two rings. */
 export function PoleMarker({ live, gap }: { live: LiveGuidance; gap: number }): ReactNode {
   const away = ({ miss, ringM }: Guidance): number => (Math.hypot(miss.alongM, miss.rightM) / ringM) * gap;
-  const look = useGuidanceValue(live, ({ onTarget, trust }) =>
+  const look = useLiveValue(live, ({ onTarget, trust }) =>
     onTarget ? 'onTarget' : trust === 'fixed' ? 'fixed' : 'notFixed',
   );
-  const clear = useGuidanceValue(live, (guidance) => away(guidance) > 2.5 * HALO_RADIUS);
+  const clear = useLiveValue(live, (guidance) => away(guidance) > 2.5 * HALO_RADIUS);
   if (!look) return null;
 
   function stretchShaft(guidance: Guidance): string {

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { RING_COUNT, type Target } from '@/src/domain/survey/guidance';
-import { useGuidanceValue, type LiveGuidance } from '@/src/hooks/survey/useGuidance';
+import type { LiveGuidance } from '@/src/hooks/survey/useGuidance';
+import { useLiveValue } from '@/src/hooks/useLiveValue';
 import { useTheme } from '@/src/hooks/useTheme';
 import { SketchText } from '../shapes/SketchText';
 import { Panel } from '../ui/Panel';
@@ -84,7 +85,7 @@ export function TargetView({ live, ...aim }: Aim & { live: LiveGuidance }): Reac
   const [width, setWidth] = useState(0);
   const height = Math.round(Math.min(420, Math.max(170, useWindowDimensions().height - 510)));
   const gap = (Math.min(width, height) / 2 - MARGIN) / RING_COUNT;
-  const ringM = useGuidanceValue(live, (guidance) => guidance.ringM) ?? RESTING_RING_M;
+  const ringM = useLiveValue(live, (guidance) => guidance.ringM) ?? RESTING_RING_M;
   return (
     <Panel>
       <View

@@ -1,10 +1,11 @@
 import { useAtomValue } from 'jotai';
-import { useCallback, useEffect, useEffectEvent, useMemo, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import type { Place } from '@/src/contract/common';
 import type { CorrectionSource } from '@/src/contract/survey';
 import { sourceOf } from '@/src/domain/gnss/capturedPoint';
 import type { Solution } from '@/src/domain/gnss/solution';
 import type { RtkStatus } from '@/src/services/rtk/live';
+import { useLiveValue, type Plain } from '../useLiveValue';
 import { useAccount } from '../useServices';
 
 export interface LivePosition extends Place, Pick<Solution, 'fixed' | 'stale'> {
@@ -28,18 +29,8 @@ export function useSolution(): Solution | null {
 }
 
 /** One plain value of the current solution. It draws again only when that value changes. */
-export function useSolutionValue<Value extends string | number | boolean | null>(
-  pick: (solution: Solution) => Value,
-): Value | null {
-  const { state, rtk } = useAccount();
-  const subscribe = useCallback(
-    (onChange: () => void) => state.sub(rtk.live.solution, onChange),
-    [state, rtk],
-  );
-  return useSyncExternalStore(subscribe, () => {
-    const solution = state.get(rtk.live.solution);
-    return solution && pick(solution);
-  });
+export function useSolutionValue<Value extends Plain>(pick: (solution: Solution) => Value): Value | null {
+  return useLiveValue(useAccount().rtk.live.solution, pick);
 }
 
 export function useSatellites(): number | null {

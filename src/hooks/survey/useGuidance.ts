@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { atom, useStore, type Atom } from 'jotai';
 import { selectAtom } from 'jotai/vanilla/utils';
-import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { guide, type Guidance, type Target } from '@/src/domain/survey/guidance';
 import { useOnPosition, type LivePosition } from '../rtk/useLive';
+import { useLiveValue } from '../useLiveValue';
 import { useAccount } from '../useServices';
 
 /** It changes at every epoch, and is null while there is no position. */
@@ -12,19 +13,6 @@ export type LiveGuidance = Atom<Guidance | null>;
 function guidanceAt(live: LivePosition, target: Target, toleranceM: number, last: Guidance | null): Guidance {
   const trust = live.stale ? 'stale' : live.fixed ? 'fixed' : 'float';
   return guide(target, toleranceM, { ...live, h: live.h ?? target.origin.h }, trust, last);
-}
-
-/** One plain value of the guidance. The component draws again only when that value changes. */
-export function useGuidanceValue<Value extends string | number | boolean | null>(
-  live: LiveGuidance,
-  pick: (guidance: Guidance) => Value,
-): Value | null {
-  const store = useStore();
-  const subscribe = useCallback((onChange: () => void) => store.sub(live, onChange), [store, live]);
-  return useSyncExternalStore(subscribe, () => {
-    const guidance = store.get(live);
-    return guidance && pick(guidance);
-  });
 }
 
 /** Follows the pole toward a target without drawing again, and pulses the phone on arrival. */
@@ -45,7 +33,7 @@ export function useGuidance({ kind, origin, azimuthDeg }: Target, toleranceM: nu
   );
 
   const focused = useIsFocused();
-  const arrived = useGuidanceValue(live, (guidance) => focused && guidance.arrived);
+  const arrived = useLiveValue(live, (guidance) => focused && guidance.arrived);
   useEffect(() => {
     if (arrived) pulse();
   }, [arrived, pulse]);
