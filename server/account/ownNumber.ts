@@ -1,11 +1,12 @@
 import type { OwnCodePurpose } from '@/src/contract/account';
 import type { Proof } from '@/src/contract/auth';
+import { found } from '@/src/domain/errors';
 import { proveCode } from '../auth/codes';
 import type { Caller } from '../auth/sessions';
 import { findUser } from '../auth/users';
 import type { ServerContext } from '../context';
 import type { Db } from '../database/pool';
-import { found, refusal } from '../http/refusal';
+import { refusal } from '../http/refusal';
 
 export async function phoneOf(db: Db, { userId }: Caller): Promise<string> {
   return found(await findUser(db, userId)).phone;

@@ -1,8 +1,8 @@
 import type { UserData } from '@/src/contract/account';
+import { found } from '@/src/domain/errors';
 import { findUser, lockUser } from '../auth/users';
 import type { ServerContext } from '../context';
 import { transaction } from '../database/pool';
-import { found } from '../http/refusal';
 
 /** Every feature's part, from one snapshot. */
 export function gatherData({ pool, features }: ServerContext, userId: string): Promise<UserData> {

@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
+import { found } from '@/src/domain/errors';
 import type { ServerContext } from '../context';
 import { transaction } from '../database/pool';
-import { found } from '../http/refusal';
 import { route } from '../http/route';
 import { proveCode, sendCode } from './codes';
 import { normalPhone } from './phones';

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import type { User } from '@/src/contract/auth';
+import { found } from '@/src/domain/errors';
 import { queryFirst, queryOne, type Db, type Transaction } from '../database/pool';
-import { found } from '../http/refusal';
 
 export const USER_COLUMNS = 'id, phone, nickname, avatar, staff, created_at as "createdAt"';
 

@@ -1,11 +1,12 @@
 import type { FastifyInstance } from 'fastify';
 import type { BookEdit, StaffBook } from '@/src/contract/classics';
 import { unlocks } from '@/src/domain/membership/tiers';
+import { found } from '@/src/domain/errors';
 import type { Caller } from '../auth/sessions';
 import type { ServerContext } from '../context';
 import { transaction } from '../database/pool';
 import { spendRate, type Rate } from '../http/rateLimit';
-import { found, refusal } from '../http/refusal';
+import { refusal } from '../http/refusal';
 import { route } from '../http/route';
 import { tierOf } from '../membership/entitlements';
 import { logAction, type Deed } from '../staff/actions';

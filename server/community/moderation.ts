@@ -1,9 +1,10 @@
 import type { Pool } from 'pg';
 import type { Complaint, Ruling, Subject } from '@/src/contract/community';
 import { REPORTS_TO_HIDE } from '@/src/domain/community/rules';
+import { found } from '@/src/domain/errors';
 import type { ServerContext } from '../context';
 import { transaction } from '../database/pool';
-import { found, refusal } from '../http/refusal';
+import { refusal } from '../http/refusal';
 import { eraseReleased } from '../images/erasing';
 import { logAction } from '../staff/actions';
 import { releaseImages } from './posts';

@@ -1,8 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Pool } from 'pg';
 import type { Comment, CommentFields, Post, PostFields, Writing } from '@/src/contract/community';
+import { found } from '@/src/domain/errors';
 import { transaction } from '../database/pool';
-import { found, refusal } from '../http/refusal';
+import { refusal } from '../http/refusal';
 import { assertOwnImages } from '../images/ownership';
 import { hasBlocked } from './blocks';
 import { findComment, insertComment } from './comments';

@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
+import { found } from '@/src/domain/errors';
 import type { ServerContext } from '../context';
-import { found, refusal } from '../http/refusal';
+import { refusal } from '../http/refusal';
 import { route } from '../http/route';
 import { eraseReleased } from '../images/erasing';
 import { block, listBlocks, unblock } from './blocks';

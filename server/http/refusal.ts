@@ -5,9 +5,3 @@ import { CodedError, type ErrorValues } from '@/src/domain/errors';
 export function refusal(code: ErrorCode, values?: ErrorValues): CodedError {
   return new CodedError(code, values);
 }
-
-/** A row that is missing and one that is someone else's get the same answer. */
-export function found<Value>(value: Value | undefined): Value {
-  if (value === undefined) throw refusal('common.not_found');
-  return value;
-}

@@ -1,8 +1,9 @@
 import type { FastifyInstance } from 'fastify';
 import { MAX_IMAGE_BYTES } from '@/src/domain/images/limits';
+import { found } from '@/src/domain/errors';
 import type { ServerContext } from '../context';
 import { HOUR_S, spendRate, type Rate } from '../http/rateLimit';
-import { found, refusal } from '../http/refusal';
+import { refusal } from '../http/refusal';
 import { route } from '../http/route';
 import { eraseReleased } from './erasing';
 import { readImageFile } from './folder';

@@ -1,8 +1,8 @@
 import type { Order, Recipient, StaffOrder, TrackingEvent } from '@/src/contract/shop';
 import type { Term } from '@/src/domain/membership/entitlements';
+import { found } from '@/src/domain/errors';
 import { queryAll, queryFirst, queryIds, type Db, type Transaction } from '../database/pool';
 import { HOUR_S, spendRate } from '../http/rateLimit';
-import { found } from '../http/refusal';
 import type { OrderItem } from './stock';
 
 /** Names and prices are the order's own. Pictures are the products' present ones. */

@@ -1,9 +1,9 @@
 import type { FastifyInstance } from 'fastify';
 import type { StaffOrder } from '@/src/contract/shop';
+import { found } from '@/src/domain/errors';
 import type { Caller } from '../auth/sessions';
 import type { ServerContext } from '../context';
 import { transaction } from '../database/pool';
-import { found } from '../http/refusal';
 import { route } from '../http/route';
 import { logAction, type Deed } from '../staff/actions';
 import { editProduct } from './editProduct';

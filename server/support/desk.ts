@@ -1,8 +1,9 @@
 import type { Pool } from 'pg';
 import type { SupportMessage } from '@/src/contract/support';
+import { found } from '@/src/domain/errors';
 import { transaction } from '../database/pool';
 import { HOUR_S, spendRate } from '../http/rateLimit';
-import { found, refusal } from '../http/refusal';
+import { refusal } from '../http/refusal';
 import { assertOwnImages } from '../images/ownership';
 import { logAction } from '../staff/actions';
 import { insertMessage, lockMessageId } from './messages';

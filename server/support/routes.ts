@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
+import { found } from '@/src/domain/errors';
 import type { ServerContext } from '../context';
-import { found } from '../http/refusal';
 import { route } from '../http/route';
 import { markDone, sendMessage } from './desk';
 import { countUnreadReplies, readMessages } from './messages';

@@ -24,3 +24,9 @@ export function hasCode(error: unknown, ...codes: string[]): error is CodedError
 export function notLoaded(cause: unknown): never {
   throw new CodedError('common.not_loaded', {}, { cause });
 }
+
+/** A row that is missing and one that is someone else's get the same answer. */
+export function found<Value>(value: Value | undefined): Value {
+  if (value === undefined) throw new CodedError('common.not_found');
+  return value;
+}

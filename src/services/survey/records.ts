@@ -1,7 +1,7 @@
 import type { Position } from '@/src/contract/common';
 import type { Row } from '@/src/contract/rows';
 import type { Measurement, MeasurementRecord } from '@/src/contract/survey';
-import { CodedError } from '@/src/domain/errors';
+import { found } from '@/src/domain/errors';
 import { originFor } from '@/src/domain/survey/origin';
 import { settleRecord } from '@/src/domain/survey/results';
 import type { Revision } from '@/src/domain/survey/revisions';
@@ -10,11 +10,6 @@ import type { Intent } from '@/src/domain/sync/edits';
 import type { RowStore } from '../store/rowStore';
 
 type Filed = Measurement & Pick<MeasurementRecord, 'buildingId' | 'name'>;
-
-function found<Value>(value: Value | undefined): Value {
-  if (!value) throw new CodedError('common.not_found');
-  return value;
-}
 
 function claimOrigin(project: Row<'project'>, origin: Position | null): Intent[] {
   return project.origin ? [] : [{ op: 'update', kind: 'project', id: project.id, fields: { origin } }];
