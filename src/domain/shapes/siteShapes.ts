@@ -3,7 +3,7 @@ import { roughPlaceOf } from '../compass/places';
 import { inNorth } from '../bearings/bearing';
 import { tangentPlaneAt, type TangentPlane } from '../geodesy/enu';
 import { positionOf, withAxisOrigin } from '../survey/origin';
-import { recordsOf, type Site, type SiteBuilding } from '../survey/site';
+import { facingRowOf, recordsOf, type Site, type SiteBuilding } from '../survey/site';
 import { recordShapes } from './recordShapes';
 import { arrowAlong, vertexAt, verticesOf, type Shape, type ShapeRow } from './shape';
 import { extentOf } from './viewport';
@@ -26,9 +26,9 @@ export function drawingOriginOf(site: Site): Position | null {
   return place ? { ...place, h: 0 } : null;
 }
 
-/** The building's own facing, or else its latest reading's. A magnetic one without a declination cannot be drawn. */
+/** A magnetic facing without a declination cannot be drawn. */
 function facingOf({ building, readings }: SiteBuilding, declinationDeg: number | null): TrueFacing | null {
-  const source = building.facing ? building : readings.at(-1);
+  const source = facingRowOf({ building, readings });
   const fromTrue = source?.facing && inNorth(source.facing, 'true', declinationDeg);
   if (!source || !fromTrue) return null;
   const kind = source === building ? 'building' : 'reading';

@@ -35,3 +35,11 @@ export function recordsIn(rows: Rows, project: Row<'project'> | undefined): Row<
 export function projectOf(rows: Rows, buildingId: string | null): Row<'project'> | undefined {
   return rows.get('project', rows.get('building', buildingId)?.projectId);
 }
+
+/** The row whose facing stands for a building: the building itself, or else its latest reading. */
+export function facingRowOf({
+  building,
+  readings,
+}: Pick<SiteBuilding, 'building' | 'readings'>): Row<'building'> | Row<'reading'> | undefined {
+  return building.facing ? building : readings.at(-1);
+}

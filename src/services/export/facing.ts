@@ -3,6 +3,7 @@ import type { Facing } from '@/src/contract/projects';
 import { inNorth } from '@/src/domain/bearings/bearing';
 import { directionOf, type Direction } from '@/src/domain/bearings/direction';
 import type { Dossier, DossierBuilding } from '@/src/domain/export/dossier';
+import { facingRowOf } from '@/src/domain/survey/site';
 
 /** A direction from both norths. One of them is null if no declination is known. */
 export interface BothNorths {
@@ -29,12 +30,10 @@ export function bothNorths(saved: Bearing, { declinationDeg }: Dossier): BothNor
   };
 }
 
-/** The facing that a building's arrow shows: its own, or else its latest reading's. */
-export function facingOf(
-  { building: { facing }, readings }: DossierBuilding,
-  dossier: Dossier,
-): BuildingFacing | null {
-  const saved = facing ?? readings.at(-1)?.facing;
+/** The facing that a building's arrow shows. */
+export function facingOf(part: DossierBuilding, dossier: Dossier): BuildingFacing | null {
+  const { facing } = part.building;
+  const saved = facingRowOf(part)?.facing;
   if (!saved) return null;
   return {
     ...bothNorths(saved, dossier),
