@@ -46,7 +46,7 @@ export function addFeatures(core: AccountCore, adapters: Adapters): Account {
     ...core,
     classics: createClassicsService(core, adapters.classics),
     compass: createCompassService(core, adapters.compass),
-    export: createExportService(core, adapters.export),
+    export: createExportService(adapters.export),
     floorplan: createFloorplanService(core, adapters.floorplan),
     images,
     map: createMapService(core, adapters.map),

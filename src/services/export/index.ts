@@ -1,5 +1,3 @@
-import type { AccountCore } from '../core';
-
 /** Turns the report's HTML into pages. */
 export interface Printer {
   /** Resolves to the PDF, or to null where the platform's own print dialog saves it. */
@@ -19,6 +17,6 @@ export interface ExportAdapters {
 export type ExportService = ExportAdapters;
 
 /** It only carries the printer. The formats load with the Export screen, through `exporter.ts`. */
-export function createExportService(_account: AccountCore, { printer }: ExportAdapters): ExportService {
+export function createExportService({ printer }: ExportAdapters): ExportService {
   return { printer };
 }
